@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { createTextSchema, instantSchema, MAX_LABEL_LENGTH } from '../primitives';
+
+/** Base of every link item. An item older than the stored `updatedAt` is ignored. */
+export const linkItemSchema = z.object({ updatedAt: instantSchema.nullish() });
+
+export const optionalLabelSchema = createTextSchema(MAX_LABEL_LENGTH).trim().nullish();

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { idSchema } from './primitives';
+
+export const PERMISSIONS = [
+  'viewStateReturn',
+  'viewCallerLocation',
+  'addComment',
+  'attach',
+  'clearCall',
+] as const;
+export const permissionSchema = z.enum(PERMISSIONS);
+export type Permission = z.infer<typeof permissionSchema>;
+
+/** User IDs ignore case and surrounding spaces, so they are stored and compared in lower case. */
+export const userIdSchema = idSchema.toLowerCase();
+
+export const userSchema = z.object({
+  id: z.string(),
+  agencyId: z.string(),
+  unitId: z.string().nullable(),
+  displayName: z.string(),
+  permissions: z.array(permissionSchema),
+});
+export type User = z.infer<typeof userSchema>;
