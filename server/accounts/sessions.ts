@@ -1,0 +1,159 @@
+import {
+  SESSION_IDLE_TIMEOUT_MS,
+  SESSION_LIFETIME_MS,
+  type SessionEndReason,
+} from '@watchlamp/contract/sessions';
+import type { User } from '@watchlamp/contract/users';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import { sendNotification } from '../database/notifications';
+import type { Database, Transaction } from '../database/schema';
+import { RequestError } from '../http/requestError';
+import type { SessionKind } from './tables';
+
+export interface Session {
+  id: string;
+  kind: SessionKind;
+  user: User;
+}
+
+export interface SessionState extends Session {
+  /** Null while the session is valid. */
+  endReason: SessionEndReason | null;
+}
+
+const END_MESSAGES: Record<SessionEndReason, string> = {
+  session_expired: 'Your session reached its 12-hour limit. Sign in again.',
+  session_idle: 'Your session ended after 30 minutes without activity. Sign in again.',
+  session_ended: 'Your session has ended. Sign in again.',
+};
+
+function createSessionError(reason: SessionEndReason): RequestError {
+  return new RequestError(401, reason, END_MESSAGES[reason]);
+}
+
+function findEndReason(
+  session: { endedAt: string | null; expiresAt: string; lastActiveAt: string },
+  now: Date,
+): SessionEndReason | null {
+  if (session.endedAt !== null) return 'session_ended';
+  if (now.getTime() >= Date.parse(session.expiresAt)) return 'session_expired';
+  const idleMs = now.getTime() - Date.parse(session.lastActiveAt);
+  return idleMs >= SESSION_IDLE_TIMEOUT_MS ? 'session_idle' : null;
+}
+
+/** The one session check, for HTTP and sockets. A pruned session is missing from the result. */
+export async function getSessionStates(
+  database: Database,
+  sessionIds: string[],
+  now: Date,
+): Promise<SessionState[]> {
+  const rows = await database
+    .selectFrom(['sessions', 'users', 'agency'])
+    .whereRef('users.id', '=', 'sessions.userId')
+    .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
+    .select([
+      'sessions.id',
+      'kind',
+      'endedAt',
+      'expiresAt',
+      'lastActiveAt',
+      'agency.id as agencyId',
+    ])
+    .select(['userId', 'unitId', 'displayName', 'permissions'])
+    .select(['disabledAt', 'mobileEnabled', 'isAdministrator'])
+    .execute();
+
+  return rows.map((row) => {
+    const { id, kind, userId, agencyId, unitId, displayName, permissions } = row;
+    const hasRole = kind === 'officer' ? row.mobileEnabled : row.isAdministrator;
+    return {
+      id,
+      kind,
+      user: { id: userId, agencyId, unitId, displayName, permissions },
+      endReason: hasRole && row.disabledAt === null ? findEndReason(row, now) : 'session_ended',
+    };
+  });
+}
+
+async function readSessionId(token: string, secret: string, now: Date): Promise<string> {
+  try {
+    const { payload } = await jwtVerify<{ sid: string }>(token, Buffer.from(secret), {
+      algorithms: ['HS256'],
+      requiredClaims: ['sid'],
+      currentDate: now,
+    });
+    return payload.sid;
+  } catch (error) {
+    throw createSessionError(
+      error instanceof errors.JWTExpired ? 'session_expired' : 'session_ended',
+    );
+  }
+}
+
+/** Throws a 401 RequestError whose code is a SessionEndReason. */
+export async function authenticateSession(
+  { database, clock, config }: ServerContext,
+  token: string,
+): Promise<Session> {
+  const now = clock.getNow();
+  const sessionId = await readSessionId(token, config.SESSION_SECRET, now);
+  const [session] = await getSessionStates(database, [sessionId], now);
+  if (!session) throw createSessionError('session_ended');
+  if (session.endReason) throw createSessionError(session.endReason);
+  return session;
+}
+
+/** Returns the signed token that names the new session row. */
+export async function createSession(
+  transaction: Transaction,
+  owner: { userId: string; kind: SessionKind; deviceName?: string },
+  secret: string,
+  now: Date,
+): Promise<string> {
+  const expiresAt = new Date(now.getTime() + SESSION_LIFETIME_MS);
+  const { id } = await transaction
+    .insertInto('sessions')
+    .values({
+      ...owner,
+      createdAt: now.toISOString(),
+      lastActiveAt: now.toISOString(),
+      expiresAt: expiresAt.toISOString(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return new SignJWT({ sid: id })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(owner.userId)
+    .setIssuedAt(now)
+    .setExpirationTime(expiresAt)
+    .sign(Buffer.from(secret));
+}
+
+export async function recordSessionActivity(
+  database: Database,
+  sessionId: string,
+  touchedAt: Date,
+): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ lastActiveAt: touchedAt.toISOString() })
+    .where('id', '=', sessionId)
+    .where('lastActiveAt', '<', touchedAt.toISOString())
+    .execute();
+}
+
+export async function endSessions(
+  transaction: Transaction,
+  filter: { id: string } | { userId: string },
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ endedAt: now.toISOString() })
+    .where((builder) => builder.and(filter))
+    .where('endedAt', 'is', null)
+    .execute();
+  await sendNotification(transaction, 'sessions');
+}

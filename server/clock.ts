@@ -1,0 +1,7 @@
+export interface Clock {
+  getNow(): Date;
+}
+
+export function createSystemClock(): Clock {
+  return { getNow: () => new Date() };
+}

@@ -1,0 +1,18 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Notifications } from './database/notifications';
+import type { Database } from './database/schema';
+import type { Mailer } from './mail/mailer';
+
+export interface ServerContext {
+  config: Config;
+  clock: Clock;
+  /** Null when the agency has configured no mail relay. */
+  mailer: Mailer | null;
+  logger: Logger;
+  database: Database;
+  notifications: Notifications;
+  /** Aborted when the server begins to close, so that long-running work can stop early. */
+  shutdownSignal: AbortSignal;
+}

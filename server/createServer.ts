@@ -1,0 +1,75 @@
+import { setMaxListeners } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
+import fastifyMultipart from '@fastify/multipart';
+import fastifyRateLimit from '@fastify/rate-limit';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from './context';
+import { listenForNotifications } from './database/notifications';
+import { openDatabase } from './database/open';
+import { registerBackOfficeFiles } from './http/backOfficeFiles';
+import { createFastify } from './http/createFastify';
+import { registerOpenApi } from './http/openApi';
+import { registerRoute } from './http/registerRoute';
+import { startLiveBoard } from './live/liveBoard';
+import { registerTelemetry } from './operations/telemetry';
+import { createRoutes } from './routes';
+
+export interface ServerOptions extends Pick<
+  ServerContext,
+  'config' | 'clock' | 'mailer' | 'logger'
+> {
+  /** The built back office. Null serves the API alone. */
+  backOfficeDirectory: string | null;
+}
+
+export interface WatchlampServer {
+  /** Not yet listening. Closing it releases everything that the server holds. */
+  http: FastifyInstance;
+  context: ServerContext;
+}
+
+async function prepareAttachmentsDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.R_OK | constants.W_OK);
+  } catch (error) {
+    throw new Error(`ATTACHMENTS_DIR: ${(error as Error).message}`, { cause: error });
+  }
+}
+
+export async function createServer(options: ServerOptions): Promise<WatchlampServer> {
+  const { config, clock, mailer, logger, backOfficeDirectory } = options;
+  await prepareAttachmentsDirectory(config.ATTACHMENTS_DIR);
+  const database = await openDatabase(config.DATABASE_URL, (error) => {
+    logger.warn({ err: error }, 'Database connection lost');
+  });
+  const notifications = await listenForNotifications(config.DATABASE_URL, logger);
+  const shutdown = new AbortController();
+  const shutdownSignal = shutdown.signal;
+  setMaxListeners(0, shutdownSignal);
+  const context = { config, clock, mailer, logger, database, notifications, shutdownSignal };
+
+  const http = await createFastify(context);
+  const liveBoard = await startLiveBoard(http.server, context);
+  http.addHook('preClose', async () => {
+    shutdown.abort();
+    await liveBoard.close();
+  });
+  // Without this header, a request in flight at shutdown would hold its keep-alive connection open.
+  http.addHook('onSend', (_request, reply, _payload, done) => {
+    if (shutdownSignal.aborted) reply.header('connection', 'close');
+    done();
+  });
+  http.addHook('onClose', async () => {
+    await notifications.close();
+    await database.destroy();
+  });
+
+  await registerTelemetry(http, context, liveBoard);
+  await http.register(fastifyMultipart);
+  await http.register(fastifyRateLimit, { global: false });
+  await registerOpenApi(http);
+  for (const route of createRoutes(context)) registerRoute(http, context, route);
+  if (backOfficeDirectory) await registerBackOfficeFiles(http, backOfficeDirectory);
+  return { http, context };
+}

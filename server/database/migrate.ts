@@ -1,0 +1,36 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import { AGENCY_SQL } from './migrations/001-agency';
+import { ACCOUNTS_SQL } from './migrations/002-accounts';
+import { LINK_SQL } from './migrations/003-link';
+import { BOARD_SQL } from './migrations/004-board';
+import { RECORDS_SQL } from './migrations/005-records';
+import { ATTACHMENTS_SQL } from './migrations/006-attachments';
+import type { Database } from './schema';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** Append only: a released migration is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-agency': createMigration(AGENCY_SQL),
+  '002-accounts': createMigration(ACCOUNTS_SQL),
+  '003-link': createMigration(LINK_SQL),
+  '004-board': createMigration(BOARD_SQL),
+  '005-records': createMigration(RECORDS_SQL),
+  '006-attachments': createMigration(ATTACHMENTS_SQL),
+};
+
+/** Kysely migrates in one transaction under an advisory lock, so nodes may start concurrently. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error as Error;
+}

@@ -1,0 +1,72 @@
+import { readFileSync } from 'node:fs';
+import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import fastifyHelmet from '@fastify/helmet';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import type { Config } from '../config';
+import type { ServerContext } from '../context';
+import { handleError, sendError } from './errorHandler';
+import { RequestError } from './requestError';
+
+/** Long enough for the longest id after percent-encoding. */
+const MAX_PATH_PARAMETER_LENGTH = 1000;
+
+function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Config): SecureContextOptions | null {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
+  try {
+    const options = { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+    createSecureContext(options);
+    return options;
+  } catch (error) {
+    throw new Error(`TLS_CERT_FILE, TLS_KEY_FILE: ${(error as Error).message}`, { cause: error });
+  }
+}
+
+function configureBodyHandling(server: FastifyInstance): void {
+  // HTTP clients often send Content-Type on a POST with no body, which Fastify would refuse.
+  server.addHook('onRequest', (request, _reply, done) => {
+    const { headers } = request.raw;
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
+  server.removeContentTypeParser('text/plain');
+  server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    const result = schema.safeParse(input ?? {});
+    return result.success ? { value: result.data } : { error: result.error };
+  });
+  // Replies are checked against their schemas at compile time, not again on every request.
+  server.setSerializerCompiler(() => (reply: unknown) => JSON.stringify(reply));
+}
+
+export async function createFastify(context: ServerContext): Promise<FastifyInstance> {
+  const server: FastifyInstance = fastify({
+    https: readTlsOptions(context.config),
+    loggerInstance: context.logger as FastifyBaseLogger,
+    // Fastify's own request log contains the URL, and therefore search terms.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.config.TRUSTED_PROXIES ?? false,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    frameworkErrors: (error, _request, reply) => {
+      sendError(reply, new RequestError(400, 'invalid_request', error.message));
+    },
+  });
+  server.decorateRequest('caller', null);
+  configureBodyHandling(server);
+  server.setErrorHandler((error, request, reply) => handleError(context, error, request, reply));
+  server.setNotFoundHandler((request, reply) => {
+    const [path] = request.url.split('?');
+    sendError(reply, new RequestError(404, 'not_found', `No route for ${request.method} ${path}`));
+  });
+  await server.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Every resource is same-origin, and upgrading would break plain http on loopback.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  return server;
+}

@@ -1,0 +1,66 @@
+import { actionsQuerySchema, actionsReplySchema } from '@watchlamp/contract/link/actions';
+import {
+  changeCountsSchema,
+  countLinkItems,
+  linkChangesSchema,
+  MAX_LINK_BODY_BYTES,
+  MAX_LINK_ITEM_COUNT,
+} from '@watchlamp/contract/link/changes';
+import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import type { ServerContext } from '../context';
+import { RequestError } from '../http/requestError';
+import { defineRoute, type Route } from '../http/route';
+import { applyLinkChanges } from './applyLinkChanges';
+import { waitForFieldActions } from './fieldActions';
+
+function checkItemCount(
+  request: FastifyRequest,
+  _reply: FastifyReply,
+  done: HookHandlerDoneFunction,
+): void {
+  const itemCount = countLinkItems(request.body);
+  if (itemCount > MAX_LINK_ITEM_COUNT) {
+    const message = `The request has ${itemCount} items; the limit is ${MAX_LINK_ITEM_COUNT}`;
+    throw new RequestError(413, 'too_many_items', message);
+  }
+  done();
+}
+
+export function createLinkRoutes(context: ServerContext): Route[] {
+  return [
+    defineRoute({
+      method: 'POST',
+      path: '/link/changes',
+      summary: 'Apply changes from the agency’s system, all or none',
+      access: 'link',
+      audit: { none: 'Keep-alives and repeats are skipped; a real change writes link.changes' },
+      body: linkChangesSchema,
+      reply: changeCountsSchema,
+      fastifyOptions: { bodyLimit: MAX_LINK_BODY_BYTES, preValidation: checkItemCount },
+      handle: ({ body, now, writeAudit }) =>
+        context.database.transaction().execute(async (transaction) => {
+          const counts = await applyLinkChanges(transaction, body, now);
+          if (counts.added + counts.changed > 0) {
+            const detail = { lists: Object.keys(body), ...counts };
+            await writeAudit(transaction, { action: 'link.changes', detail });
+          }
+          return counts;
+        }),
+    }),
+    defineRoute({
+      method: 'GET',
+      path: '/link/actions',
+      summary: 'List what was done in the field, in commit order',
+      access: 'link',
+      audit: { none: 'Polled continuously, and each action was audited when it was done' },
+      query: actionsQuerySchema,
+      reply: actionsReplySchema,
+      handle: ({ query }) =>
+        waitForFieldActions(context, {
+          cursor: Number(query.after),
+          timeoutMs: query.wait * 1000,
+          signal: context.shutdownSignal,
+        }),
+    }),
+  ];
+}

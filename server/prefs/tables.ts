@@ -1,0 +1,5 @@
+import type { UserPrefs } from '@watchlamp/contract/prefs';
+
+export interface PrefsTables {
+  userPrefs: UserPrefs;
+}
