@@ -1,15 +1,15 @@
 import { z } from 'zod';
+import { passwordSchema } from './passwords';
 import { createTextSchema } from './primitives';
 import { userIdSchema, userSchema } from './users';
 
 export const SESSION_LIFETIME_MS = 12 * 60 * 60_000;
 export const SESSION_IDLE_TIMEOUT_MS = 30 * 60_000;
-export const MAX_PASSWORD_LENGTH = 1024;
 const MAX_DEVICE_NAME_LENGTH = 200;
 
 export const loginRequestSchema = z.object({
   userId: userIdSchema,
-  password: createTextSchema(MAX_PASSWORD_LENGTH).min(1, 'Must not be empty'),
+  password: passwordSchema,
   deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH).optional(),
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './primitives';
+import { idSchema, labelSchema } from './primitives';
 
 export const PERMISSIONS = [
   'viewStateReturn',
@@ -22,3 +22,17 @@ export const userSchema = z.object({
   permissions: z.array(permissionSchema),
 });
 export type User = z.infer<typeof userSchema>;
+
+export const emailSchema = labelSchema.pipe(z.email('Must be an email address'));
+
+/** What an administrator or an import sets on a user. */
+export const userProfileSchema = z.object({
+  displayName: labelSchema,
+  email: emailSchema.nullable(),
+  unitId: idSchema.nullable(),
+  permissions: z
+    .array(permissionSchema)
+    .overwrite((granted) => PERMISSIONS.filter((permission) => granted.includes(permission))),
+  mobileEnabled: z.boolean(),
+});
+export type UserProfile = z.infer<typeof userProfileSchema>;

@@ -108,7 +108,7 @@ export async function authenticateSession(
 /** Returns the signed token that names the new session row. */
 export async function createSession(
   transaction: Transaction,
-  owner: { userId: string; kind: SessionKind; deviceName?: string },
+  owner: { userId: string; kind: SessionKind; deviceName?: string | null },
   secret: string,
   now: Date,
 ): Promise<string> {
@@ -146,13 +146,28 @@ export async function recordSessionActivity(
 
 export async function endSessions(
   transaction: Transaction,
-  filter: { id: string } | { userId: string },
+  filter: { id: string } | { userId: string; kind?: SessionKind },
   now: Date,
 ): Promise<void> {
   await transaction
     .updateTable('sessions')
     .set({ endedAt: now.toISOString() })
     .where((builder) => builder.and(filter))
+    .where('endedAt', 'is', null)
+    .execute();
+  await sendNotification(transaction, 'sessions');
+}
+
+export async function endOtherSessions(
+  transaction: Transaction,
+  session: Session,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('sessions')
+    .set({ endedAt: now.toISOString() })
+    .where('userId', '=', session.user.id)
+    .where('id', '!=', session.id)
     .where('endedAt', 'is', null)
     .execute();
   await sendNotification(transaction, 'sessions');

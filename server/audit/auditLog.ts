@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import type { Database } from '../database/schema';
+import { buildKeywords } from './keywords';
 import type { ActorType } from './tables';
 
 export interface Actor {
@@ -11,6 +13,10 @@ export interface Actor {
 export interface AuditSubject {
   targetType?: string;
   targetId?: string;
+  /** What people call the target: "Last, First" for a person, a plate, a call number. */
+  targetLabel?: string;
+  /** Further ids and labels by which the record filter finds this entry. Not displayed. */
+  searchTerms?: string[];
   detail?: Record<string, unknown>;
 }
 
@@ -25,5 +31,12 @@ export type AuditWriter = (database: Database, entry?: Partial<AuditEntry>) => P
 export const COMMAND_ACTOR: Actor = { actorType: 'command', actorId: null, ipAddress: null };
 
 export async function writeAuditEntry(database: Database, entry: AuditEntry): Promise<void> {
-  await database.insertInto('auditLog').values(entry).execute();
+  const { searchTerms = [], ...row } = entry;
+  const keywords = buildKeywords([row.targetId ?? '', row.targetLabel ?? '', ...searchTerms]);
+  await database
+    .with('entry', (query) => query.insertInto('auditLog').values(row).returning(['at', 'id']))
+    .insertInto('auditKeywords')
+    .columns(['keyword', 'at', 'entryId'])
+    .expression(sql`select unnest(${keywords}::text[]), at, id from entry`)
+    .execute();
 }

@@ -12,6 +12,8 @@ export interface AuditTables {
     action: string;
     targetType: string | null;
     targetId: string | null;
+    targetLabel: string | null;
     detail: Record<string, unknown> | null;
   };
+  auditKeywords: { keyword: string; at: string; entryId: number };
 }

@@ -6,7 +6,16 @@ create table users (
   permissions text[] not null,
   mobile_enabled boolean not null,
   is_administrator boolean not null,
+  email text,
   password_hash text,
+  must_change_password boolean not null default false,
+  totp_secret text,
+  pending_totp_secret text,
+  last_totp_counter bigint,
+  recovery_code_hashes text[] not null default '{}',
+  failure_times timestamptz[] not null default '{}',
+  locked_at timestamptz,
+  last_sign_in_at timestamptz,
   disabled_at timestamptz,
   created_at timestamptz not null
 );
@@ -23,6 +32,25 @@ create table sessions (
 );
 create index sessions_by_user on sessions (user_id);
 
+create table sign_in_challenges (
+  token_hash text primary key,
+  user_id text not null references users,
+  kind text not null check (kind in ('officer', 'administrator')),
+  device_name text,
+  second_factor text,
+  use_notice_acknowledged boolean not null,
+  expires_at timestamptz not null
+);
+create index sign_in_challenges_by_user on sign_in_challenges (user_id);
+
+create table password_codes (
+  user_id text not null references users,
+  code_hash text not null,
+  created_at timestamptz not null,
+  expires_at timestamptz not null,
+  primary key (user_id, code_hash)
+);
+
 create table user_prefs (
   user_id text primary key references users,
   zone_ids text[] not null,
@@ -32,7 +60,7 @@ create table user_prefs (
 );
 
 create table audit_log (
-  id bigint generated always as identity primary key,
+  id bigint generated always as identity,
   at timestamptz not null,
   actor_type text not null check (actor_type in ('user', 'link', 'command', 'anonymous')),
   actor_id text,
@@ -40,6 +68,29 @@ create table audit_log (
   action text not null,
   target_type text,
   target_id text,
-  detail jsonb
+  target_label text,
+  detail jsonb,
+  primary key (at, id)
 );
+-- Every index ends in the paging order, so a page costs the same at any table size.
+create index audit_log_by_actor on audit_log (actor_id, at, id);
+create index audit_log_by_action on audit_log (action, at, id);
+create index audit_log_by_actor_and_action on audit_log (actor_id, action, at, id);
+
+create table audit_keywords (
+  keyword text collate "C" not null,
+  at timestamptz not null,
+  entry_id bigint not null,
+  primary key (keyword, at, entry_id)
+);
+
+create function refuse_audit_change() returns trigger language plpgsql as $$
+begin
+  raise exception '% on % is refused: the audit log is append-only', tg_op, tg_table_name;
+end
+$$;
+create trigger append_only before update or delete or truncate on audit_log
+  for each statement execute function refuse_audit_change();
+create trigger append_only before update or delete or truncate on audit_keywords
+  for each statement execute function refuse_audit_change();
 `;

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { ImportPage } from './pages/Import/ImportPage';
+
+export function App(): ReactNode {
+  return <ImportPage />;
+}
