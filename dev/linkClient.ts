@@ -1,5 +1,9 @@
 import { errorReplySchema } from '@watchlamp/contract/errors';
-import { actionsReplySchema, type ActionsReply } from '@watchlamp/contract/link/actions';
+import {
+  actionsReplySchema,
+  INITIAL_CURSOR,
+  type ActionsReply,
+} from '@watchlamp/contract/link/actions';
 import {
   changeCountsSchema,
   type ChangeCounts,
@@ -39,7 +43,7 @@ export function createLinkClient({ serverUrl, linkKey }: LinkAddress): LinkClien
       const body = JSON.stringify(changes);
       return changeCountsSchema.parse(await sendRequest('/link/changes', { method: 'POST', body }));
     },
-    async getActions({ cursor = '0', waitSeconds = 0, signal } = {}) {
+    async getActions({ cursor = INITIAL_CURSOR, waitSeconds = 0, signal } = {}) {
       const path = `/link/actions?after=${cursor}&wait=${waitSeconds}`;
       return actionsReplySchema.parse(await sendRequest(path, { signal }));
     },

@@ -38,7 +38,9 @@ export async function hasDatabase(databaseName: string): Promise<boolean> {
 
 /** Returns the new database's URL. */
 export async function createDatabase(databaseName: string): Promise<string> {
-  await runMaintenanceQuery(`create database ${pg.escapeIdentifier(databaseName)}`);
+  await runMaintenanceQuery(
+    `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+  );
   return getDatabaseUrl(databaseName);
 }
 

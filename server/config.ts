@@ -1,9 +1,13 @@
 import { formatValidationError } from '@watchlamp/contract/errors';
 import { z } from 'zod';
 
-const MIN_SESSION_SECRET_LENGTH = 32;
+const MIN_SECRET_LENGTH = 32;
 
 const requiredSchema = z.string('Must be set');
+const secretSchema = requiredSchema.min(
+  MIN_SECRET_LENGTH,
+  `Must be at least ${MIN_SECRET_LENGTH} characters`,
+);
 const portSchema = z
   .string()
   .refine((port) => /^\d+$/.test(port) && Number(port) <= 65_535, 'Must be a port number')
@@ -15,10 +19,8 @@ const databaseSettingsSchema = z.object({
 
 const configSchema = databaseSettingsSchema
   .extend({
-    SESSION_SECRET: requiredSchema.min(
-      MIN_SESSION_SECRET_LENGTH,
-      `Must be at least ${MIN_SESSION_SECRET_LENGTH} characters`,
-    ),
+    SESSION_SECRET: secretSchema,
+    SECOND_FACTOR_SECRET: secretSchema.optional(),
     ATTACHMENTS_DIR: requiredSchema,
     PORT: portSchema.default(4000),
     HOST: z.string().default('127.0.0.1'),
@@ -33,6 +35,11 @@ const configSchema = databaseSettingsSchema
         ),
       )
       .optional(),
+    QUERY_TIMEOUT_SECONDS: z
+      .string()
+      .regex(/^[1-9]\d{0,3}$/, 'Must be a whole number from 1 to 9999')
+      .transform(Number)
+      .default(15),
     METRICS_PORT: portSchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     SMTP_URL: z

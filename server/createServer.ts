@@ -4,13 +4,17 @@ import fastifyMultipart from '@fastify/multipart';
 import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
+import { connectDatabase } from './database/connect';
 import { listenForNotifications } from './database/notifications';
 import { openDatabase } from './database/open';
+import type { Database } from './database/schema';
 import { registerBackOfficeFiles } from './http/backOfficeFiles';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { createFastify } from './http/createFastify';
 import { registerOpenApi } from './http/openApi';
 import { registerRoute } from './http/registerRoute';
 import { startLiveBoard } from './live/liveBoard';
+import { startPruning } from './operations/pruning';
 import { registerTelemetry } from './operations/telemetry';
 import { createRoutes } from './routes';
 
@@ -37,12 +41,18 @@ async function prepareAttachmentsDirectory(directory: string): Promise<void> {
   }
 }
 
+/** Migrations run on a pool of their own, which has no query timeout. */
+async function prepareDatabase({ config, logger }: ServerOptions): Promise<Database> {
+  const logError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
+  const migrationDatabase = await openDatabase(config.DATABASE_URL, logError);
+  await migrationDatabase.destroy();
+  return connectDatabase(config.DATABASE_URL, logError, config.QUERY_TIMEOUT_SECONDS * 1000);
+}
+
 export async function createServer(options: ServerOptions): Promise<WatchlampServer> {
   const { config, clock, mailer, logger, backOfficeDirectory } = options;
   await prepareAttachmentsDirectory(config.ATTACHMENTS_DIR);
-  const database = await openDatabase(config.DATABASE_URL, (error) => {
-    logger.warn({ err: error }, 'Database connection lost');
-  });
+  const database = await prepareDatabase(options);
   const notifications = await listenForNotifications(config.DATABASE_URL, logger);
   const shutdown = new AbortController();
   const shutdownSignal = shutdown.signal;
@@ -55,12 +65,10 @@ export async function createServer(options: ServerOptions): Promise<WatchlampSer
     shutdown.abort();
     await liveBoard.close();
   });
-  // Without this header, a request in flight at shutdown would hold its keep-alive connection open.
-  http.addHook('onSend', (_request, reply, _payload, done) => {
-    if (shutdownSignal.aborted) reply.header('connection', 'close');
-    done();
-  });
+  registerConnectionDraining(http);
+  const pruning = startPruning(context);
   http.addHook('onClose', async () => {
+    await pruning.stop();
     await notifications.close();
     await database.destroy();
   });

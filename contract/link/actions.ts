@@ -3,6 +3,7 @@ import { ASSIGNMENT_STATUSES } from '../calls';
 
 export const MAX_ACTION_WAIT_SECONDS = 50;
 export const MAX_ACTIONS_PER_REPLY = 1000;
+export const INITIAL_CURSOR = '0';
 
 const actionBaseSchema = z.object({ id: z.string(), userId: z.string(), at: z.string() });
 
@@ -58,9 +59,15 @@ export type FieldAction = z.infer<typeof fieldActionSchema>;
 export const actionsQuerySchema = z.object({
   after: z
     .string()
-    .regex(/^\d{1,15}$/, 'Must be a cursor from an earlier reply')
-    .default('0'),
-  wait: z.coerce.number().min(0).max(MAX_ACTION_WAIT_SECONDS).default(0),
+    .regex(/^(0|\d{1,15}-[0-9a-f]{8})$/, 'Must be a cursor from an earlier reply')
+    .default(INITIAL_CURSOR)
+    .describe('The `cursor` of the previous reply. Omit it to start at the oldest action.'),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .max(MAX_ACTION_WAIT_SECONDS)
+    .default(0)
+    .describe('Seconds to wait for an action when there is none yet.'),
 });
 
 export const actionsReplySchema = z.object({

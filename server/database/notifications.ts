@@ -1,13 +1,18 @@
-import { EventEmitter } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { startRepeatingTask } from '../repeatingTask';
 import type { Database } from './schema';
+import { createTimeoutSocket } from './timeoutSocket';
 
 const CHANNELS = ['board', 'sessions', 'agency', 'actions'] as const;
 export type Channel = (typeof CHANNELS)[number];
 
 const RECONNECT_DELAY_MS = 500;
+const PING_INTERVAL_MS = 1000;
+const SOCKET_TIMEOUT_MS = 4000;
 
 /**
  * A notification has no payload and only prompts a subscriber to read the tables.
@@ -24,51 +29,52 @@ export async function sendNotification(database: Database, channel: Channel): Pr
   await sql`notify ${sql.id(channel)}`.execute(database);
 }
 
+/** Settles only by rejecting: when the connection fails, times out or `signal` aborts. */
+async function runListener(
+  databaseUrl: string,
+  emitter: EventEmitter,
+  signal: AbortSignal,
+): Promise<never> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    application_name: 'watchlamp-listener',
+    stream: () => createTimeoutSocket(SOCKET_TIMEOUT_MS),
+  });
+  client.on('notification', ({ channel }) => emitter.emit(channel));
+  // The next ping rejects after a connection error, which is where it gets reported.
+  client.on('error', () => undefined);
+  try {
+    await client.connect();
+    await client.query(CHANNELS.map((channel) => `listen ${channel}`).join(';'));
+    // Subscribers catch up on whatever was committed while nothing was listening.
+    for (const channel of CHANNELS) emitter.emit(channel);
+    for (;;) {
+      await sleep(PING_INTERVAL_MS, undefined, { signal });
+      await client.query('select 1');
+    }
+  } finally {
+    await client.end();
+  }
+}
+
 export async function listenForNotifications(
   databaseUrl: string,
   logger: Logger,
 ): Promise<Notifications> {
   const emitter = new EventEmitter().setMaxListeners(0);
-  let client: pg.Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
-  let isClosed = false;
-
-  function logConnectionError(error: unknown): void {
-    logger.warn({ err: error }, 'LISTEN connection failed');
-  }
-
-  async function connectListener(): Promise<void> {
-    client = new pg.Client({
-      connectionString: databaseUrl,
-      application_name: 'watchlamp-listener',
-      keepAlive: true,
-    });
-    client.on('notification', ({ channel }) => emitter.emit(channel));
-    client.on('error', logConnectionError);
-    client.once('end', () => {
-      if (!isClosed) reconnectTimer = setTimeout(() => void connectListener(), RECONNECT_DELAY_MS);
-    });
-    try {
-      await client.connect();
-      await client.query(CHANNELS.map((channel) => `listen ${channel}`).join(';'));
-      // Subscribers catch up on whatever was committed while nothing was listening.
-      for (const channel of CHANNELS) emitter.emit(channel);
-    } catch (error) {
-      logConnectionError(error);
-      await client.end();
-    }
-  }
-
-  await connectListener();
+  // The first catch-up shows that LISTEN is in effect. A failed attempt must not block the start.
+  const firstAttempt = once(emitter, 'board', { signal: AbortSignal.timeout(SOCKET_TIMEOUT_MS) });
+  const task = startRepeatingTask({
+    run: (signal) => runListener(databaseUrl, emitter, signal),
+    delayMs: RECONNECT_DELAY_MS,
+    onError: (error) => logger.warn({ err: error }, 'LISTEN connection failed'),
+  });
+  await firstAttempt.catch(() => undefined);
   return {
     subscribe(channel, listener) {
       emitter.on(channel, listener);
       return () => emitter.off(channel, listener);
     },
-    async close() {
-      isClosed = true;
-      clearTimeout(reconnectTimer);
-      await client.end();
-    },
+    close: task.stop,
   };
 }

@@ -10,6 +10,8 @@ import { RequestError } from './requestError';
 
 /** Long enough for the longest id after percent-encoding. */
 const MAX_PATH_PARAMETER_LENGTH = 1000;
+/** Releases the request of a phone that lost coverage. Must exceed the longest long poll. */
+const SOCKET_INACTIVITY_TIMEOUT_MS = 120_000;
 
 function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Config): SecureContextOptions | null {
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
@@ -46,6 +48,7 @@ export async function createFastify(context: ServerContext): Promise<FastifyInst
     // Fastify's own request log contains the URL, and therefore search terms.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.config.TRUSTED_PROXIES ?? false,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     frameworkErrors: (error, _request, reply) => {
       sendError(reply, new RequestError(400, 'invalid_request', error.message));
@@ -59,6 +62,8 @@ export async function createFastify(context: ServerContext): Promise<FastifyInst
     sendError(reply, new RequestError(404, 'not_found', `No route for ${request.method} ${path}`));
   });
   await server.register(fastifyHelmet, {
+    // Under a sub-path of the agency's domain, the default would bind all its other subdomains.
+    strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
         fontSrc: ["'self'", 'data:'],

@@ -4,7 +4,7 @@ import { writeAuditEntry, type AuditWriter } from '../audit/auditLog';
 import type { ServerContext } from '../context';
 import { authenticateRequest, authorizeCaller, getActor } from './authenticate';
 import { describeAccess } from './openApi';
-import type { Route } from './route';
+import type { AuditDeclaration, Route } from './route';
 
 function buildSchema(route: Route): FastifySchema {
   return {
@@ -17,6 +17,11 @@ function buildSchema(route: Route): FastifySchema {
   };
 }
 
+function getDeclaredAction(audit: AuditDeclaration): string | null {
+  if (typeof audit === 'string') return audit;
+  return 'action' in audit ? audit.action : null;
+}
+
 async function handleRequest(
   context: ServerContext,
   route: Route,
@@ -24,17 +29,16 @@ async function handleRequest(
   reply: FastifyReply,
 ): Promise<unknown> {
   const now = context.clock.getNow();
-  const declaredAction = typeof route.audit === 'string' ? route.audit : undefined;
+  const declaredAction = getDeclaredAction(route.audit);
   let auditRowCount = 0;
 
   const writeAudit: AuditWriter = async (database, entry) => {
-    const action = entry?.action ?? declaredAction;
-    if (!action) throw new Error(`${route.method} ${route.path} declares no audit action`);
+    if (!declaredAction) throw new Error(`${route.method} ${route.path} declares no audit action`);
     await writeAuditEntry(database, {
       at: now.toISOString(),
       ...getActor(request),
       ...entry,
-      action,
+      action: entry?.action ?? declaredAction,
     });
     auditRowCount++;
   };
@@ -51,7 +55,7 @@ async function handleRequest(
     reply,
   });
   // Withholding the reply keeps a missing writeAudit call from releasing data unaudited.
-  if (declaredAction && auditRowCount === 0) {
+  if (typeof route.audit === 'string' && auditRowCount === 0) {
     throw new Error(
       `${route.method} ${route.path} did not write its "${declaredAction}" audit row`,
     );

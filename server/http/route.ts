@@ -29,14 +29,20 @@ export interface RouteInput<RouteAccess extends Access, Params, Query, Body> {
   reply: FastifyReply;
 }
 
+/**
+ * - A string is the action that `handle` must record through `writeAudit` on every success.
+ * - With `skippedWhen`, `handle` records `action` except in the stated case.
+ * - `none` is the reason for recording nothing, and makes `writeAudit` throw.
+ */
+export type AuditDeclaration = string | { action: string; skippedWhen: string } | { none: string };
+
 interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Reply> {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
   access: RouteAccess;
   permission?: Permission;
-  /** The action that `handle` must record through `writeAudit`, or the reason for recording none. */
-  audit: string | { none: string };
+  audit: AuditDeclaration;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;

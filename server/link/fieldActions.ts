@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { sendNotification } from '../database/notifications';
 import type { Database, Transaction } from '../database/schema';
-import { RequestError } from '../http/requestError';
+import { formatCursor, resolveCursor } from './actionCursor';
 
 /** Bounds the delay when a notification is lost. */
 const POLL_INTERVAL_MS = 2000;
@@ -30,54 +30,44 @@ export async function recordFieldAction(
   await sendNotification(transaction, 'actions');
 }
 
-/** After a restore from backup, waiting on such a cursor would silently skip the next actions. */
-async function assertCursorExists(database: Database, cursor: number): Promise<void> {
-  const { lastSequence } = await database
-    .selectFrom('fieldActionCounter')
-    .select('lastSequence')
-    .executeTakeFirstOrThrow();
-  if (cursor > lastSequence) {
-    const message = `after: Cursor ${cursor} is ahead of the latest action (${lastSequence})`;
-    throw new RequestError(409, 'unknown_cursor', message);
-  }
-}
-
-async function listFieldActions(database: Database, cursor: number): Promise<ActionsReply> {
+async function listFieldActions(database: Database, cursor: string): Promise<ActionsReply> {
   const rows = await database
     .selectFrom('fieldActions')
     .selectAll()
-    .where('sequence', '>', cursor)
+    .where('sequence', '>', await resolveCursor(database, cursor))
     .orderBy('sequence')
     .limit(MAX_ACTIONS_PER_REPLY)
     .execute();
+  const lastRow = rows.at(-1);
   return {
     actions: rows.map((row) => row.action),
-    cursor: String(rows.at(-1)?.sequence ?? cursor),
+    cursor: lastRow ? formatCursor(lastRow) : cursor,
   };
 }
 
-/** Resolves with the first actions after `cursor`, or with none on timeout or abort. */
+/** Resolves with the first actions after `cursor`, or with none on timeout, disconnect or shutdown. */
 export async function waitForFieldActions(
-  { database, notifications }: ServerContext,
-  { cursor, timeoutMs, signal }: { cursor: number; timeoutMs: number; signal: AbortSignal },
+  { database, notifications, shutdownSignal }: ServerContext,
+  options: { cursor: string; timeoutMs: number; requestSignal: AbortSignal },
 ): Promise<ActionsReply> {
-  await assertCursorExists(database, cursor);
-  const deadline = performance.now() + timeoutMs;
+  const deadline = performance.now() + options.timeoutMs;
+  const signals = [options.requestSignal, shutdownSignal];
   let interruption = new AbortController();
   const interruptSleep = (): void => interruption.abort();
   const unsubscribe = notifications.subscribe('actions', interruptSleep);
-  signal.addEventListener('abort', interruptSleep);
+  for (const signal of signals) signal.addEventListener('abort', interruptSleep);
   try {
     for (;;) {
-      const reply = await listFieldActions(database, cursor);
+      const reply = await listFieldActions(database, options.cursor);
       const remainingMs = deadline - performance.now();
-      if (reply.actions.length > 0 || remainingMs <= 0 || signal.aborted) return reply;
+      const isAborted = signals.some((signal) => signal.aborted);
+      if (reply.actions.length > 0 || remainingMs <= 0 || isAborted) return reply;
       const delayMs = Math.min(remainingMs, POLL_INTERVAL_MS);
       await sleep(delayMs, undefined, { signal: interruption.signal }).catch(() => undefined);
       interruption = new AbortController();
     }
   } finally {
     unsubscribe();
-    signal.removeEventListener('abort', interruptSleep);
+    for (const signal of signals) signal.removeEventListener('abort', interruptSleep);
   }
 }

@@ -43,7 +43,8 @@ export async function authenticateLinkKey(
     .executeTakeFirstOrThrow(
       () => new RequestError(401, 'invalid_link_key', 'The link key is unknown or revoked'),
     );
-  if (!lastUsedAt || now.getTime() - Date.parse(lastUsedAt) >= LAST_USED_RESOLUTION_MS) {
+  // A `lastUsedAt` in the future, left by a clock that was set back, would hide a later silence.
+  if (!lastUsedAt || Math.abs(now.getTime() - Date.parse(lastUsedAt)) >= LAST_USED_RESOLUTION_MS) {
     await database
       .updateTable('linkKeys')
       .set({ lastUsedAt: now.toISOString() })

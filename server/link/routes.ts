@@ -33,7 +33,7 @@ export function createLinkRoutes(context: ServerContext): Route[] {
       path: '/link/changes',
       summary: 'Apply changes from the agency’s system, all or none',
       access: 'link',
-      audit: { none: 'Keep-alives and repeats are skipped; a real change writes link.changes' },
+      audit: { action: 'link.changes', skippedWhen: 'A keep-alive or a repeat changes nothing' },
       body: linkChangesSchema,
       reply: changeCountsSchema,
       fastifyOptions: { bodyLimit: MAX_LINK_BODY_BYTES, preValidation: checkItemCount },
@@ -41,8 +41,7 @@ export function createLinkRoutes(context: ServerContext): Route[] {
         context.database.transaction().execute(async (transaction) => {
           const counts = await applyLinkChanges(transaction, body, now);
           if (counts.added + counts.changed > 0) {
-            const detail = { lists: Object.keys(body), ...counts };
-            await writeAudit(transaction, { action: 'link.changes', detail });
+            await writeAudit(transaction, { detail: { lists: Object.keys(body), ...counts } });
           }
           return counts;
         }),
@@ -55,11 +54,11 @@ export function createLinkRoutes(context: ServerContext): Route[] {
       audit: { none: 'Polled continuously, and each action was audited when it was done' },
       query: actionsQuerySchema,
       reply: actionsReplySchema,
-      handle: ({ query }) =>
+      handle: ({ query, request }) =>
         waitForFieldActions(context, {
-          cursor: Number(query.after),
+          cursor: query.after,
           timeoutMs: query.wait * 1000,
-          signal: context.shutdownSignal,
+          requestSignal: request.signal,
         }),
     }),
   ];
