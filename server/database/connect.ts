@@ -41,6 +41,8 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'watchlamp',
+    // JIT compilation would add hundreds of milliseconds to short queries with a high cost estimate.
+    options: '-c jit=off',
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_TIMEOUT_MS,

@@ -23,9 +23,13 @@ function toSnakeCase(field: string): string {
 }
 
 /** PostgreSQL refuses to upsert one key twice in a statement. On equal times the later row wins. */
-function keepLatestPerKey(rows: LinkRow[], keyField: string, receivedAt: string): LinkRow[] {
+export function keepLatestPerKey<Row extends LinkRow>(
+  rows: Row[],
+  keyField: string,
+  receivedAt: string,
+): Row[] {
   const getTime = (row: LinkRow): number => Date.parse(row.updatedAt ?? receivedAt);
-  const latestByKey = new Map<unknown, LinkRow>();
+  const latestByKey = new Map<unknown, Row>();
   for (const row of rows) {
     const previous = latestByKey.get(row[keyField]);
     if (!previous || getTime(row) >= getTime(previous)) latestByKey.set(row[keyField], row);
