@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { changeCountsSchema } from './link/changes';
+import { createTextSchema, MAX_LABEL_LENGTH } from './primitives';
+
+export const MAX_IMPORT_UPLOAD_BYTES = 2 * 1024 ** 3;
+export const IMPORT_RETENTION_HOURS = 24;
+const MAX_JOINED_COLUMN_COUNT = 20;
+
+export const IMPORT_KINDS = [
+  'persons',
+  'vehicles',
+  'properties',
+  'incidents',
+  'reports',
+  'warnings',
+  'involvements',
+  'hazards',
+  'zones',
+  'units',
+  'dispositions',
+  'users',
+] as const;
+export const importKindSchema = z.enum(IMPORT_KINDS);
+export type ImportKind = z.infer<typeof importKindSchema>;
+
+const nameSchema = createTextSchema(MAX_LABEL_LENGTH);
+
+/** Column names by field. Several columns are joined; an empty list leaves the field out. */
+export const columnMappingSchema = z.record(
+  nameSchema,
+  z.array(nameSchema).max(MAX_JOINED_COLUMN_COUNT),
+);
+export type ColumnMapping = z.infer<typeof columnMappingSchema>;
+
+export const DATE_ORDERS = ['month-first', 'day-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** The two occurrences of a local time in the hour that repeats when daylight saving ends. */
+export const REPEATED_HOURS = ['first', 'second'] as const;
+export type RepeatedHour = (typeof REPEATED_HOURS)[number];
+
+export const importOptionsSchema = z.object({
+  /** A field that is absent here is matched by its header. */
+  mapping: columnMappingSchema.default({}),
+  dateOrder: z.enum(DATE_ORDERS).optional(),
+  repeatedHour: z.enum(REPEATED_HOURS).optional(),
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
+export const importRunOptionsSchema = importOptionsSchema.extend({ isDryRun: z.boolean() });
+export type ImportRunOptions = z.infer<typeof importRunOptionsSchema>;
+
+const refusalSchema = z.object({ line: z.int(), cause: z.string() });
+export type Refusal = z.infer<typeof refusalSchema>;
+
+export const importProgressSchema = z.object({
+  /** `checking` reads the whole file and writes nothing. */
+  phase: z.enum(['checking', 'loading']),
+  /** The completed share of the phase, from 0 to 1. */
+  fraction: z.number(),
+  /** `skipped` counts totals, page footers and repeated headers. */
+  counts: changeCountsSchema.extend({ refused: z.int(), skipped: z.int() }),
+  firstRefusals: z.array(refusalSchema),
+});
+export type ImportProgress = z.infer<typeof importProgressSchema>;
+export type ImportCounts = ImportProgress['counts'];
+
+export const importUploadSchema = z.object({
+  id: z.uuid(),
+  kind: importKindSchema,
+  fileName: z.string(),
+  sizeBytes: z.int(),
+  createdBy: z.string(),
+  createdAt: z.string(),
+  status: z.enum(['uploaded', 'running', 'finished', 'failed']),
+  /** `options`, `progress` and `failure` describe the latest run. */
+  options: importRunOptionsSchema.nullable(),
+  progress: importProgressSchema.nullable(),
+  failure: z.string().nullable(),
+});
+export type ImportUpload = z.infer<typeof importUploadSchema>;
+
+export const importUploadListSchema = z.object({ uploads: z.array(importUploadSchema) });
+
+export const importPreviewSchema = z.object({
+  columns: z.array(z.object({ name: z.string(), example: z.string() })),
+  fields: z.array(
+    z.object({
+      name: z.string(),
+      label: z.string(),
+      isRequired: z.boolean(),
+      columns: z.array(z.string()),
+      /** Why the import cannot start with this field's columns. */
+      problem: z.string().nullable(),
+    }),
+  ),
+  /** The first rows as they would be stored, with times in the agency's time zone. */
+  rows: z.array(
+    z.object({
+      line: z.int(),
+      values: z.record(z.string(), z.string()),
+      cause: z.string().nullable(),
+    }),
+  ),
+});
+export type ImportPreview = z.infer<typeof importPreviewSchema>;

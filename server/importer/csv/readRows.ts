@@ -1,0 +1,110 @@
+import { CsvError, parse } from 'csv-parse';
+import { ImportError } from '../importError';
+import { decodeFile, type Encoding } from './decodeFile';
+
+const MAX_ROW_CHARACTERS = 1_000_000;
+
+/** With `relax_quotes`, a value keeps its opening quote when no proper closing quote follows. */
+const QUOTE_OPEN_AT_LINE_END = /^"[^"]*\n/;
+
+export interface CsvSource {
+  path: string;
+  encoding: Encoding;
+  delimiter: string;
+  firstLine: number;
+}
+
+export interface CsvRow {
+  /** The line of the file on which the row starts, from 1. */
+  line: number;
+  lastLine: number;
+  cells: string[];
+}
+
+export interface RowChunk {
+  rows: CsvRow[];
+  bytesRead: number;
+}
+
+function createUnclosedQuoteError(line: number): ImportError {
+  return new ImportError(
+    'unclosed_quote',
+    `Line ${line} opens a quotation mark (") that is not closed, so the rows after it ` +
+      'cannot be told apart. Close or remove it.',
+  );
+}
+
+function toImportError(error: Error, line: number): Error {
+  if (!(error instanceof CsvError)) return error;
+  if (error.code === 'CSV_QUOTE_NOT_CLOSED') return createUnclosedQuoteError(line);
+  const cause =
+    error.code === 'CSV_MAX_RECORD_SIZE'
+      ? `it is longer than ${MAX_ROW_CHARACTERS.toLocaleString('en-US')} characters. ` +
+        'Look for a quotation mark (") that is not closed.'
+      : error.message;
+  return new ImportError('unreadable_row', `The row on line ${line} cannot be read: ${cause}`);
+}
+
+/** Also removes what copying and fixed-width exports leave: no-break spaces and NUL padding. */
+function cleanCell(cell: string): string {
+  // csv-parse keeps the quotes of a value that has spaces between its closing quote and delimiter.
+  const text = cell.startsWith('"') ? cell.replace(/^"(.*)"\s+$/s, '$1') : cell;
+  if (!/[^ -~]/.test(text)) return text.trim();
+  return text
+    .replace(/[\0\u00A0]/g, ' ')
+    .normalize('NFC')
+    .trim();
+}
+
+function countLineBreaks(cells: string[]): number {
+  let count = 0;
+  for (const cell of cells) if (cell.includes('\n')) count += cell.split('\n').length - 1;
+  return count;
+}
+
+/** Yields the rows that are not blank. The rows before a malformed one come before its error. */
+export async function* readRows(source: CsvSource): AsyncGenerator<RowChunk> {
+  const parser = parse({
+    delimiter: source.delimiter,
+    record_delimiter: '\n',
+    from_line: source.firstLine,
+    // Lets a quoted value follow ", ". `trim` would also reject a value such as `"Al" Smith`.
+    ltrim: true,
+    relax_quotes: true,
+    relax_column_count: true,
+    max_record_size: MAX_ROW_CHARACTERS,
+  });
+  const records: string[][] = [];
+  parser.on('data', (record: string[]) => records.push(record));
+  // Errors are taken from `parser.errored`, once the records before them have been numbered.
+  parser.on('error', () => undefined);
+  let nextLine = source.firstLine;
+
+  function* drainParser(bytesRead: number): Generator<RowChunk> {
+    const rows: CsvRow[] = [];
+    let failure: Error | null = null;
+    for (const record of records.splice(0)) {
+      const line = nextLine;
+      const lastLine = line + countLineBreaks(record);
+      const cells = record.map(cleanCell);
+      if (lastLine > line && cells.some((cell) => QUOTE_OPEN_AT_LINE_END.test(cell))) {
+        failure = createUnclosedQuoteError(line);
+        break;
+      }
+      if (cells.some((cell) => cell !== '')) rows.push({ line, lastLine, cells });
+      nextLine = lastLine + 1;
+    }
+    yield { rows, bytesRead };
+    if (failure) throw failure;
+    if (parser.errored) throw toImportError(parser.errored, nextLine);
+  }
+
+  let bytesRead = 0;
+  for await (const chunk of decodeFile(source.path, source.encoding)) {
+    bytesRead = chunk.bytesRead;
+    await new Promise((resolve) => parser.write(chunk.text, resolve));
+    yield* drainParser(bytesRead);
+  }
+  await new Promise((resolve) => parser.once('close', resolve).end());
+  yield* drainParser(bytesRead);
+}

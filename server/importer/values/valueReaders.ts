@@ -1,0 +1,147 @@
+import { PERMISSIONS } from '@watchlamp/contract/users';
+import { normalizeName } from '../columns/normalizeName';
+import type { DateReader } from './dateReader';
+import { InvalidValue } from './invalidValue';
+
+/** What databases and spreadsheets write for a missing value. Case-sensitive: Null is a name. */
+const EXPORT_MARKERS: ReadonlySet<string> = new Set([
+  '',
+  'NULL',
+  'null',
+  '(null)',
+  '\\N',
+  'N/A',
+  'n/a',
+  '#N/A',
+]);
+/** Where only a date, a number or a choice is valid, more spellings can only mean "no value". */
+const TYPED_MARKER = /^(?:null|n\/?a|nan|nat|none|unk|unknown|-+|\?)$/i;
+const ZERO_DATE = /^0[0\s/:.-]*$/;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
+/** Exports wrap a value as `="0012"` to keep a spreadsheet from dropping its zeros. */
+const TEXT_FORMULA = /^="(.*)"$/;
+
+export type ValueType =
+  | 'text'
+  | 'surname'
+  | 'identifier'
+  | 'plate'
+  | 'date'
+  | 'instant'
+  | 'year'
+  | 'boolean'
+  | 'recordType'
+  | 'warningKind'
+  | 'aliases'
+  | 'permissions';
+
+/** Takes the cells of a field's columns. Returns null for no value. */
+export type ValueReader = (cells: string[]) => Value | InvalidValue | null;
+export type Value = string | number | boolean | string[];
+
+type TextParser = (text: string) => Value | InvalidValue | null;
+
+function hasText(cell: string): boolean {
+  return !EXPORT_MARKERS.has(cell);
+}
+
+/** NULL is a real surname and a real vanity plate. */
+function hasTextOrNullWord(cell: string): boolean {
+  return hasText(cell) || cell.toUpperCase() === 'NULL';
+}
+
+function hasTypedValue(cell: string): boolean {
+  return hasText(cell) && !TYPED_MARKER.test(cell);
+}
+
+function joinCells(cells: string[], hasValue: (cell: string) => boolean): string {
+  let text = '';
+  for (const cell of cells) {
+    const part = cell.startsWith('=') ? cell.replace(TEXT_FORMULA, '$1') : cell;
+    if (hasValue(part)) text = text === '' ? part : `${text} ${part}`;
+  }
+  return text;
+}
+
+/** Returns the text that a date or instant reader would parse. */
+export function joinDateCells(cells: string[]): string {
+  return joinCells(cells, hasTypedValue);
+}
+
+function createReader(hasValue: (cell: string) => boolean, parse: TextParser): ValueReader {
+  return (cells) => {
+    const text = joinCells(cells, hasValue);
+    return text === '' ? null : parse(text);
+  };
+}
+
+function parseIdentifier(text: string): string | InvalidValue {
+  if (!SCIENTIFIC_NOTATION.test(text)) return text;
+  return new InvalidValue(
+    'is in scientific notation: a spreadsheet has dropped its last digits; export the column as text',
+  );
+}
+
+function parseYear(text: string): number | InvalidValue | null {
+  if (/^0+$/.test(text)) return null;
+  if (/^\d{4}(?:\.0+)?$/.test(text)) return Number(text);
+  return new InvalidValue('is not a four-digit year');
+}
+
+/** Each choice is a value and its normalized spellings. The first spelling appears in messages. */
+function createChoiceReader(choices: [Value, string[]][]): ValueReader {
+  const reason = `is not one of: ${choices.map(([, spellings]) => spellings[0]).join(', ')}`;
+  return createReader(hasTypedValue, (text) => {
+    const spelling = normalizeName(text);
+    const choice = choices.find(([, spellings]) => spellings.includes(spelling));
+    return choice ? choice[0] : new InvalidValue(reason);
+  });
+}
+
+/** Commas do not separate aliases, because "SMITH, JOHN" is one name. */
+function readAliases(cells: string[]): string[] {
+  const aliases = cells.flatMap((cell) => cell.split(/[;|\n]/));
+  return aliases.map((alias) => alias.trim()).filter(hasText);
+}
+
+function readPermissions(cells: string[]): string[] | InvalidValue {
+  const names = cells
+    .flatMap((cell) => cell.split(/[,;|\n]/))
+    .filter((name) => hasTypedValue(name.trim()))
+    .map(normalizeName);
+  const permissions = PERMISSIONS.filter((permission) => names.includes(normalizeName(permission)));
+  if (permissions.length === new Set(names).size) return permissions;
+  return new InvalidValue(`may list only these, separated by commas: ${PERMISSIONS.join(', ')}`);
+}
+
+export function createValueReaders(dateReader: DateReader): Record<ValueType, ValueReader> {
+  return {
+    text: createReader(hasText, (text) => text),
+    surname: createReader(hasTextOrNullWord, (text) => text),
+    identifier: createReader(hasText, parseIdentifier),
+    plate: createReader(hasTextOrNullWord, parseIdentifier),
+    date: createReader(hasTypedValue, (text) =>
+      ZERO_DATE.test(text) ? null : dateReader.readDate(text),
+    ),
+    instant: createReader(hasTypedValue, (text) =>
+      ZERO_DATE.test(text) ? null : dateReader.readInstant(text),
+    ),
+    year: createReader(hasTypedValue, parseYear),
+    boolean: createChoiceReader([
+      [true, ['yes', 'y', 'true', 't', '1']],
+      [false, ['no', 'n', 'false', 'f', '0']],
+    ]),
+    recordType: createChoiceReader([
+      ['person', ['person', 'persons', 'people', 'name']],
+      ['vehicle', ['vehicle', 'vehicles']],
+      ['property', ['property', 'properties']],
+      ['incident', ['incident', 'incidents']],
+    ]),
+    warningKind: createChoiceReader([
+      ['warrant', ['warrant', 'warrants']],
+      ['alert', ['alert', 'alerts', 'caution']],
+    ]),
+    aliases: readAliases,
+    permissions: readPermissions,
+  };
+}
