@@ -1,13 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import sirv from 'sirv';
-
-function resolveFromRoot(path: string): string {
-  return fileURLToPath(new URL(`../${path}`, import.meta.url));
-}
+import { resolveFromRoot } from './paths';
 
 export const DEV_APP_DIRECTORY = resolveFromRoot('dev/app');
 export const APP_BUILD_DIRECTORY = resolveFromRoot('.cache/app');

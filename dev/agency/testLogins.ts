@@ -61,6 +61,10 @@ export const TEST_LOGINS: TestLogin[] = [
 export async function addTestLogins(transaction: Transaction, now: Date): Promise<void> {
   const passwordHash = await hashPassword(TEST_LOGIN_PASSWORD);
   for (const { description, ...user } of TEST_LOGINS) {
-    await addUser(transaction, { ...user, passwordHash }, now);
+    await addUser(
+      transaction,
+      { ...user, email: `${user.id}@marlowbay.example`, passwordHash },
+      now,
+    );
   }
 }
