@@ -9,12 +9,11 @@ import {
   labelSchema,
   longTextSchema,
 } from '../primitives';
+import { searchableTypeSchema } from '../records';
 import { linkItemSchema, optionalLabelSchema } from './item';
 
 export const MAX_ALIAS_COUNT = 100;
 export const MAX_DESCRIPTION_LENGTH = 4000;
-
-const recordTypeSchema = z.enum(['person', 'vehicle', 'property', 'incident']);
 
 export const recordItemSchemas = {
   persons: linkItemSchema.extend({
@@ -60,7 +59,7 @@ export const recordItemSchemas = {
   }),
   warnings: linkItemSchema.extend({
     id: idSchema,
-    recordType: recordTypeSchema,
+    recordType: searchableTypeSchema,
     recordId: idSchema,
     kind: warningKindSchema,
     text: longTextSchema,
@@ -68,9 +67,9 @@ export const recordItemSchemas = {
   }),
   involvements: linkItemSchema.extend({
     id: idSchema,
-    fromType: recordTypeSchema,
+    fromType: searchableTypeSchema,
     fromId: idSchema,
-    toType: recordTypeSchema,
+    toType: searchableTypeSchema,
     toId: idSchema,
     role: labelSchema,
   }),

@@ -1,6 +1,64 @@
+import {
+  involvementPageSchema,
+  involvementsQuerySchema,
+  recordDetailSchema,
+  recordParamsSchema,
+} from '@watchlamp/contract/recordDetail';
+import { searchQuerySchema, searchReplySchema } from '@watchlamp/contract/search';
 import type { ServerContext } from '../context';
-import type { Route } from '../http/route';
+import { defineRoute, type Route } from '../http/route';
+import { describeRecordView, describeSearch } from './auditSubjects';
+import { getInvolvementPage } from './involvements';
+import { getRecord, getRecordDetail } from './recordDetail';
+import { searchRecords } from './search/searchRecords';
 
-export function createRecordRoutes(_context: ServerContext): Route[] {
-  return [];
+export function createRecordRoutes({ database }: ServerContext): Route[] {
+  return [
+    defineRoute({
+      method: 'GET',
+      path: '/search',
+      summary: 'Search persons, vehicles, property or incidents',
+      access: 'officer',
+      audit: 'record.search',
+      query: searchQuerySchema,
+      reply: searchReplySchema,
+      async handle({ query, now, writeAudit }) {
+        const reply = await searchRecords(database, query, now);
+        await writeAudit(database, describeSearch(query, reply));
+        return reply;
+      },
+    }),
+    defineRoute({
+      method: 'GET',
+      path: '/records/:type/:id',
+      summary: 'Get a record with its warnings, involvements and attachments',
+      access: 'officer',
+      audit: 'record.view',
+      params: recordParamsSchema,
+      reply: recordDetailSchema,
+      async handle({ params, now, writeAudit }) {
+        const detail = await getRecordDetail(database, params, now);
+        await writeAudit(database, describeRecordView(detail, detail.warnings));
+        return detail;
+      },
+    }),
+    defineRoute({
+      method: 'GET',
+      path: '/records/:type/:id/involvements',
+      summary: 'Get a further page of a record’s involvements',
+      access: 'officer',
+      audit: 'record.view',
+      params: recordParamsSchema,
+      query: involvementsQuerySchema,
+      reply: involvementPageSchema,
+      async handle({ params, query, now, writeAudit }) {
+        const record = await getRecord(database, params);
+        const offset = Number(query.cursor);
+        const page = await getInvolvementPage(database, record, { offset, now });
+        const detail = { involvementOffset: offset };
+        await writeAudit(database, { ...describeRecordView(record), detail });
+        return page;
+      },
+    }),
+  ];
 }

@@ -1,0 +1,23 @@
+import damerauLevenshtein from 'damerau-levenshtein';
+
+/** The share of a name's letters that may be wrong when it does not sound like the typed name. */
+const MAX_EDIT_RATIO = 0.4;
+const MAX_EDIT_COUNT = 4;
+const SOUND_ALIKE_FACTOR = 0.6;
+
+/**
+ * Returns about 1 for each typing error between two name keys, or null if they are different
+ * names. An error counts for more in a short name, and for less where the names sound alike.
+ */
+export function measureNameDistance(
+  typedKey: string,
+  storedKey: string,
+  soundsAlike: boolean,
+): number | null {
+  if (Math.abs(typedKey.length - storedKey.length) > MAX_EDIT_COUNT) return null;
+  const length = Math.max(typedKey.length, storedKey.length);
+  const allowedEditCount = soundsAlike ? Math.ceil(length / 2) : length * MAX_EDIT_RATIO;
+  const editCount = damerauLevenshtein(typedKey, storedKey).steps;
+  if (editCount > Math.min(allowedEditCount, MAX_EDIT_COUNT)) return null;
+  return editCount * (1 + 2 / length) * (soundsAlike ? SOUND_ALIKE_FACTOR : 1);
+}

@@ -1,0 +1,135 @@
+import { formatRecordLabel, type SearchableType } from '@watchlamp/contract/records';
+import {
+  MAX_SEARCH_RESULT_COUNT,
+  type SearchMatch,
+  type SearchQuery,
+  type SearchReply,
+  type SearchResult,
+} from '@watchlamp/contract/search';
+import { sql } from 'kysely';
+import type { Database } from '../../database/schema';
+import { selectRecords, toReferenceKey } from '../queries';
+import { buildWarrantCondition, getCarriedWarnings, toBadges } from '../warnings';
+import type { Condition, SearchTier } from './conditions';
+import { generateIncidentTiers } from './incidentTiers';
+import { generatePersonTiers } from './personTiers';
+import { listPropertyTiers } from './propertyTiers';
+import { listVehicleTiers } from './vehicleTiers';
+
+type CandidateRow = SearchResult['record'] & { distance: number };
+
+interface Candidate {
+  record: SearchResult['record'];
+  match: SearchMatch;
+  tierIndex: number;
+  distance: number;
+}
+
+function getTiers(
+  database: Database,
+  query: SearchQuery,
+): AsyncIterable<SearchTier> | SearchTier[] {
+  switch (query.type) {
+    case 'person':
+      return generatePersonTiers(database, query);
+    case 'vehicle':
+      return listVehicleTiers(query);
+    case 'property':
+      return listPropertyTiers(query);
+    case 'incident':
+      return generateIncidentTiers(database, query);
+  }
+}
+
+async function listCandidateRows(
+  database: Database,
+  type: SearchableType,
+  { tier, condition, limit }: { tier: SearchTier; condition: Condition; limit: number },
+): Promise<CandidateRow[]> {
+  const { rows } = await sql<CandidateRow>`
+    select record.*, distance
+    from (select * from (${tier.candidates}) as candidate where ${condition} limit ${limit}) as best
+    join (${selectRecords(type)}) as record using (id)
+  `.execute(database);
+  return rows;
+}
+
+/** Reads tier after tier, and stops once there are more candidates than a reply can hold. */
+async function collectCandidates(
+  database: Database,
+  query: SearchQuery,
+  now: Date,
+): Promise<Candidate[]> {
+  const candidates = new Map<string, Candidate>();
+  const isOverLimit = (): boolean => candidates.size > MAX_SEARCH_RESULT_COUNT;
+  let tierIndex = 0;
+
+  /** Returns whether the tier may have further rows. */
+  async function readTier(tier: SearchTier, filter: Condition, limit: number): Promise<boolean> {
+    const condition: Condition = sql`candidate.id <> all(${[...candidates.keys()]}) and ${filter}`;
+    const rows = await listCandidateRows(database, query.type, { tier, condition, limit });
+    for (const { distance, ...record } of rows) {
+      if (distance < (candidates.get(record.id)?.distance ?? Infinity)) {
+        candidates.set(record.id, { record, distance, tierIndex, match: tier.match });
+      }
+    }
+    return rows.length === limit;
+  }
+
+  for await (const tier of getTiers(database, query)) {
+    const limit = MAX_SEARCH_RESULT_COUNT + 1 - candidates.size;
+    // A person who matches under several names fills several rows, so one read may fall short.
+    let hasMoreRows = true;
+    while (hasMoreRows && !isOverLimit()) hasMoreRows = await readTier(tier, sql`true`, limit);
+    if (isOverLimit()) {
+      // The limit cut this tier short, and must not hide a warrant among equally good matches.
+      // Incidents are ordered by time, so those that were cut are worse matches.
+      if (query.type !== 'incident') {
+        await readTier(
+          tier,
+          buildWarrantCondition(query.type, sql.ref('candidate.id'), now),
+          limit,
+        );
+      }
+      break;
+    }
+    tierIndex++;
+  }
+  return [...candidates.values()];
+}
+
+/** Badges are ordered with warrants first. */
+function getSeverity({ badges }: SearchResult): number {
+  const [worstBadge] = badges;
+  return worstBadge ? { alert: 1, warrant: 2 }[worstBadge.kind] : 0;
+}
+
+export async function searchRecords(
+  database: Database,
+  query: SearchQuery,
+  now: Date,
+): Promise<SearchReply> {
+  const { type } = query;
+  const candidates = await collectCandidates(database, query, now);
+  const references = candidates.map(({ record }) => ({ type, id: record.id }));
+  const warningsByRecord = await getCarriedWarnings(database, references, now);
+
+  const rankedResults = candidates
+    .map(({ record, match, tierIndex, distance }) => {
+      const badges = toBadges(warningsByRecord.get(toReferenceKey({ type, id: record.id })));
+      const result = { type, id: record.id, match, badges, record } as SearchResult;
+      return { result, tierIndex, distance, label: formatRecordLabel(result) };
+    })
+    .sort(
+      (left, right) =>
+        left.tierIndex - right.tierIndex ||
+        left.distance - right.distance ||
+        getSeverity(right.result) - getSeverity(left.result) ||
+        left.label.localeCompare(right.label) ||
+        left.result.id.localeCompare(right.result.id),
+    );
+  return {
+    results: rankedResults.slice(0, MAX_SEARCH_RESULT_COUNT).map(({ result }) => result),
+    more: rankedResults.length > MAX_SEARCH_RESULT_COUNT,
+  };
+}
