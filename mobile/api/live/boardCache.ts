@@ -1,0 +1,110 @@
+import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Agency } from '@watchlamp/contract/agency';
+import type { BoardEvent, Heartbeat } from '@watchlamp/contract/events';
+import type { Permission } from '@watchlamp/contract/users';
+import { isRefusal } from '@/models/apiError';
+import { applyBoardEvent, type BoardSnapshot } from '@/models/boardEvent';
+import { isDetailOutdated, omitRestrictedData, type CachedDetail } from '@/models/callDetail';
+import {
+  AGENCY_KEY,
+  CALLS_KEY,
+  DETAIL_KEY,
+  SNAPSHOT_KEY,
+  UNITS_KEY,
+  type BoardQueries,
+} from './boardQueries';
+
+/** The live connection's view of the query cache. */
+export interface BoardCache {
+  applyEvent(event: BoardEvent): void;
+  applyPermissions(permissions: Permission[]): void;
+  /** Whether something on screen has missed an event up to `revision`. */
+  hasGap(revision: number): boolean;
+  /** Whether something on screen is outdated with no request under way to update it. */
+  needsSnapshot(heartbeat: Heartbeat): boolean;
+  /** Whether an open call is showing older data while its request is under way. */
+  isAwaitingDetail(): boolean;
+  /** Fetches everything that is on screen. Rejects unless all of it arrived. */
+  fetchSnapshots(): Promise<void>;
+}
+
+export function createBoardCache(queryClient: QueryClient, queries: BoardQueries): BoardCache {
+  const queryCache = queryClient.getQueryCache();
+
+  /** A refused detail, such as that of a removed call, shows its own error and is not retried. */
+  function findOpenDetails(): Query[] {
+    return queryCache
+      .findAll({ queryKey: DETAIL_KEY, type: 'active' })
+      .filter((query) => !isRefusal(query.state.error));
+  }
+
+  function isOutdated({ state }: Query): boolean {
+    const detail = state.data as CachedDetail | undefined;
+    return (
+      state.isInvalidated || state.status === 'error' || (!!detail && isDetailOutdated(detail))
+    );
+  }
+
+  function isFetching(query: Query): boolean {
+    return query.state.fetchStatus === 'fetching';
+  }
+
+  function hasGap(revision: number): boolean {
+    const settledDetails = findOpenDetails().filter((query) => !isFetching(query));
+    return [CALLS_KEY, UNITS_KEY, ...settledDetails.map((query) => query.queryKey)].some(
+      (queryKey) => (queryClient.getQueryData<BoardSnapshot>(queryKey)?.revision ?? -1) < revision,
+    );
+  }
+
+  // Runs after events and after replies, because `detailVersion` can rise during a request.
+  // Letting that request finish keeps a busy call from restarting it forever.
+  queryCache.subscribe((cacheEvent) => {
+    if (cacheEvent.type !== 'updated' || cacheEvent.action.type !== 'success') return;
+    const query = findOpenDetails().find((openQuery) => openQuery === cacheEvent.query);
+    if (query && isOutdated(query) && !isFetching(query)) {
+      void queryClient.invalidateQueries({ queryKey: query.queryKey });
+    }
+  });
+
+  return {
+    hasGap,
+    applyEvent(event) {
+      queries.bufferEvent(event);
+      for (const query of queryCache.findAll({ queryKey: SNAPSHOT_KEY })) {
+        const snapshot = query.state.data as BoardSnapshot | undefined;
+        // setQueryData would clear the error that the call's screen is showing.
+        if (!snapshot || isRefusal(query.state.error)) continue;
+        const nextSnapshot = applyBoardEvent(snapshot, event);
+        if (nextSnapshot !== snapshot) queryClient.setQueryData(query.queryKey, nextSnapshot);
+      }
+    },
+    applyPermissions(permissions) {
+      // A reply in flight was authorized under the previous permissions.
+      void queryClient.cancelQueries({ queryKey: DETAIL_KEY });
+      queryClient.setQueriesData<CachedDetail>(
+        { queryKey: DETAIL_KEY },
+        (detail) => detail && { ...omitRestrictedData(detail, permissions), fetchedVersion: -1 },
+      );
+      void queryClient.invalidateQueries({ queryKey: DETAIL_KEY }, { cancelRefetch: false });
+    },
+    needsSnapshot: ({ revision, agencyVersion }) =>
+      hasGap(revision) ||
+      (queryClient.getQueryData<Agency>(AGENCY_KEY)?.version ?? -1) < agencyVersion ||
+      findOpenDetails().some((query) => isOutdated(query) && !isFetching(query)),
+    isAwaitingDetail: () =>
+      findOpenDetails().some((query) => isOutdated(query) && isFetching(query)),
+    async fetchSnapshots() {
+      // A request that began before the socket subscribed could miss events, so it is not reused.
+      for (const queryKey of [SNAPSHOT_KEY, AGENCY_KEY])
+        await queryClient.cancelQueries({ queryKey });
+      await Promise.all([
+        queryClient.fetchQuery({ ...queries.calls, staleTime: 0 }),
+        queryClient.fetchQuery({ ...queries.units, staleTime: 0 }),
+        queryClient.fetchQuery({ ...queries.agency, staleTime: 0 }),
+        queryClient.invalidateQueries({ queryKey: DETAIL_KEY }),
+      ]);
+      const detailError = findOpenDetails().find((query) => query.state.error)?.state.error;
+      if (detailError) throw detailError;
+    },
+  };
+}

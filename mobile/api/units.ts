@@ -1,0 +1,33 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  unitSchema,
+  type Unit,
+  type UnitsSnapshot,
+  type UnitStatusRequest,
+} from '@watchlamp/contract/units';
+import { useRuntime } from './context';
+
+export type UnitAction =
+  { name: 'check-in'; data?: undefined } | { name: 'status'; data: UnitStatusRequest };
+
+function selectUnits(snapshot: UnitsSnapshot): Unit[] {
+  return snapshot.units;
+}
+
+export function useUnits(): UseQueryResult<Unit[]> {
+  return useQuery({ ...useRuntime().boardQueries.units, select: selectUnits });
+}
+
+export function useUnitAction(): UseMutationResult<Unit, Error, UnitAction> {
+  const { api, services } = useRuntime();
+  return useMutation({
+    mutationFn: ({ name, data }) =>
+      api.sendRequest(unitSchema, { method: 'POST', url: `/me/unit/${name}`, data }),
+    onSuccess: () => services.haptics.signalSuccess(),
+  });
+}

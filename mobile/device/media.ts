@@ -1,0 +1,5 @@
+export type MediaServices = object;
+
+export function createExpoMediaServices(): MediaServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type Scanner = object;
+
+export function createExpoScanner(): Scanner {
+  return {};
+}

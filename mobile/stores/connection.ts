@@ -1,0 +1,31 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface ConnectionState {
+  /** `live` only while the server has recently confirmed everything that is on screen. */
+  status: 'connecting' | 'live' | 'offline';
+  /** Server time at which the cached board was last known to be current. */
+  lastUpdatedAtMs: number | null;
+  isLinkDown: boolean;
+}
+export type ConnectionStore = StoreApi<ConnectionState>;
+
+export function createConnectionStore(): ConnectionStore {
+  return createStore<ConnectionState>(() => ({
+    status: 'connecting',
+    lastUpdatedAtMs: null,
+    isLinkDown: false,
+  }));
+}
+
+export function isLive({ status }: ConnectionState): boolean {
+  return status === 'live';
+}
+
+export function subscribeToLiveChange(
+  store: ConnectionStore,
+  listener: (isNowLive: boolean) => void,
+): () => void {
+  return store.subscribe((state, previousState) => {
+    if (isLive(state) !== isLive(previousState)) listener(isLive(state));
+  });
+}
