@@ -5,7 +5,7 @@ import {
 } from '@watchlamp/contract/link/changes';
 import { recordItemSchemas } from '@watchlamp/contract/link/records';
 import type { Transaction } from '../database/schema';
-import { removeLinkRows, upsertLinkRows, type LinkRow } from '../link/linkTable';
+import { keepLatestPerKey, removeLinkRows, upsertLinkRows, type LinkRow } from '../link/linkTable';
 import { deleteAlternateNames, indexPersonNames, type PersonRow } from './names/nameIndex';
 import {
   buildNumberedRow,
@@ -49,10 +49,7 @@ export async function applyRecordChanges(
     const result = await applyList('persons', rows);
     const upsertedIds = new Set(result.upsertedKeys);
     const upsertedRows = rows.filter((row) => upsertedIds.has(row.id));
-    const getTime = (row: PersonRow): number => Date.parse(row.updatedAt ?? receivedAt);
-    upsertedRows.sort((left, right) => getTime(left) - getTime(right));
-    const latestRows = new Map(upsertedRows.map((row) => [row.id, row]));
-    await indexPersonNames(transaction, [...latestRows.values()]);
+    await indexPersonNames(transaction, keepLatestPerKey(upsertedRows, 'id', receivedAt));
     await deleteAlternateNames(transaction, result.removedKeys);
     return result;
   }

@@ -1,0 +1,97 @@
+import { expect } from 'vitest';
+import { buildInvolvement, buildWarning } from '../../support/recordItems';
+import { test } from './recordsTest';
+
+function buildPersons(count: number, lastName: string) {
+  return Array.from({ length: count }, (_, index) => ({ id: `P${1000 + index}`, lastName }));
+}
+
+test.for([
+  { personCount: 100, more: false },
+  { personCount: 101, more: true },
+])(
+  '$personCount matches give 100 results and more: $more',
+  async (example, { server, officer }) => {
+    await server.link.sendChanges({ persons: buildPersons(example.personCount, 'Smith') });
+
+    const reply = await officer.searchRecords('person', { lastName: 'Smith' });
+
+    expect(reply.results).toHaveLength(100);
+    expect(reply.more).toBe(example.more);
+  },
+);
+
+test('a person who matches under two names counts once', async ({ server, officer }) => {
+  await server.link.sendChanges({ persons: buildPersons(100, 'Garcia Garza') });
+
+  const reply = await officer.searchRecords('person', { lastName: 'Gar' });
+
+  expect(new Set(reply.results.map(({ id }) => id)).size).toBe(100);
+  expect(reply.more).toBe(false);
+});
+
+test.for(['Smith', 'Smi', 'Smyth'])(
+  'the limit does not cut off a wanted person in a search for %s',
+  async (lastName, { server, officer }) => {
+    await server.link.sendChanges({
+      persons: [...buildPersons(300, 'Smith'), { id: 'Z', lastName: 'Smith', firstName: 'Zoe' }],
+      warnings: [buildWarning(['person', 'Z'])],
+    });
+
+    const { results } = await officer.searchRecords('person', { lastName });
+
+    expect(results[0]).toMatchObject({ id: 'Z', badges: [{ kind: 'warrant' }] });
+  },
+);
+
+test('the limit does not cut off the vehicle of a wanted owner', async ({ server, officer }) => {
+  await server.link.sendChanges({
+    vehicles: Array.from({ length: 300 }, (_, index) => ({
+      id: `V${100 + index}`,
+      plate: `KX${100 + index}`,
+    })),
+    involvements: [buildInvolvement(['person', 'P1'], 'Owner', ['vehicle', 'V399'])],
+    warnings: [buildWarning(['person', 'P1'])],
+  });
+
+  const { results } = await officer.searchRecords('vehicle', { plate: 'KX*' });
+
+  expect(results[0]?.id).toBe('V399');
+});
+
+test('a warrant does not lift a near match above an exact one', async ({ server, officer }) => {
+  await server.link.sendChanges({
+    persons: [
+      { id: 'P1', lastName: 'Smith' },
+      { id: 'P2', lastName: 'Smyth' },
+    ],
+    warnings: [buildWarning(['person', 'P2'])],
+  });
+
+  expect(await officer.listMatches('person', { lastName: 'Smith' })).toEqual([
+    'P1 exact',
+    'P2 similar',
+  ]);
+});
+
+test.for<[string, Record<string, string>, string]>([
+  ['person', { lastName: 'S', firstName: 'J' }, 'Enter at least 2 characters'],
+  ['person', { lastName: "' - " }, 'Enter at least 2 characters'],
+  ['person', { plate: 'ABC123' }, 'Enter at least 2 characters'],
+  ['vehicle', { plate: '??*' }, 'Enter at least 2 characters'],
+  ['person', { dob: '1990-02-30' }, 'dob: Must be a real date'],
+  ['person', { lastName: 'Sm\0th' }, 'lastName: Must not contain a NUL'],
+  ['incident', { from: '2024-02-01', to: '2024-01-01' }, 'to: Must not be before'],
+])('a %s search for %o is refused', async ([type, terms, expectedMessage], { officer }) => {
+  const reply = await officer.requestSearch(type, terms);
+
+  expect(reply.status).toBe(400);
+  expect(reply.body.error.message).toContain(expectedMessage);
+});
+
+test('blank fields are ignored', async ({ server, officer }) => {
+  await server.link.sendChanges({ persons: [{ id: 'P1', lastName: 'Smith' }] });
+
+  const terms = { lastName: 'Smith', firstName: '', dob: '' };
+  expect(await officer.listMatches('person', terms)).toEqual(['P1 exact']);
+});
