@@ -1,24 +1,16 @@
 import { z } from 'zod';
 import { createTextSchema, idSchema } from './primitives';
+import { recordTypeSchema } from './records';
 
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
 export const MAX_ATTACHMENT_DESCRIPTION_LENGTH = 1000;
 
-export const ATTACHMENT_TARGET_TYPES = [
-  'person',
-  'vehicle',
-  'property',
-  'incident',
-  'report',
-] as const;
-
 /** A report's `targetId` is its number. */
 export const attachmentTargetSchema = z.object({
-  targetType: z.enum(ATTACHMENT_TARGET_TYPES),
+  targetType: recordTypeSchema,
   targetId: idSchema,
 });
 export type AttachmentTarget = z.infer<typeof attachmentTargetSchema>;
-export type AttachmentTargetType = AttachmentTarget['targetType'];
 
 export const ATTACHMENT_MIME_TYPES = [
   'image/jpeg',
@@ -50,7 +42,7 @@ export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 
 export const attachmentSchema = z.object({
   id: z.string(),
-  targetType: z.enum(ATTACHMENT_TARGET_TYPES),
+  targetType: recordTypeSchema,
   targetId: z.string(),
   fileName: z.string(),
   /** Read from the bytes, whatever the name or the upload declared. */

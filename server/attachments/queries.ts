@@ -1,5 +1,8 @@
-import type { Attachment, AttachmentTargetType } from '@watchlamp/contract/attachments';
+import type { Attachment, AttachmentTarget } from '@watchlamp/contract/attachments';
+import { formatRecordLabel, type RecordType, type TypedRecord } from '@watchlamp/contract/records';
+import type { AuditSubject } from '../audit/auditLog';
 import type { Database } from '../database/schema';
+import { findRecord } from '../records/queries';
 import type { AttachmentRow } from './tables';
 
 export function hasThumbnail({ mimeType }: Pick<AttachmentRow, 'mimeType'>): boolean {
@@ -15,10 +18,24 @@ export function toAttachment({ storageKey, ...row }: AttachmentRow): Attachment 
   };
 }
 
+/** The audit target is the record, so that a record's history includes its attachments. */
+export function toAuditSubject(row: AttachmentRow, record: TypedRecord | null): AuditSubject {
+  const { id: attachmentId, targetType, targetId, fileName, sha256 } = row;
+  const targetLabel = record ? formatRecordLabel(record) : undefined;
+  return { targetType, targetId, targetLabel, detail: { attachmentId, fileName, sha256 } };
+}
+
+export function findTargetRecord(
+  database: Database,
+  { targetType, targetId }: AttachmentTarget,
+): Promise<TypedRecord | null> {
+  return findRecord(database, { type: targetType, id: targetId });
+}
+
 /** Newest first. `targetId` is the record's id as stored, not as typed. */
 export async function listAttachments(
   database: Database,
-  targetType: AttachmentTargetType,
+  targetType: RecordType,
   targetId: string,
 ): Promise<Attachment[]> {
   const rows = await database
