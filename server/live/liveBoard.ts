@@ -1,5 +1,15 @@
-import type { Server } from 'node:http';
+import type { Server as HttpServer } from 'node:http';
+import { HEARTBEAT_INTERVAL_MS } from '@watchlamp/contract/events';
+import { Server } from 'socket.io';
+import { coalesceRuns } from '../board/coalesceRuns';
+import { refreshExpiredBriefs } from '../board/staleBriefs';
 import type { ServerContext } from '../context';
+import { createBroadcaster } from './broadcaster';
+import { openEventFeed } from './eventFeed';
+import { authenticateSocket, checkSocketSessions, type LiveServer } from './socketSessions';
+
+/** A client sends nothing but its token. */
+const MAX_CLIENT_MESSAGE_BYTES = 8192;
 
 export interface LiveBoard {
   getSocketCount(): number;
@@ -7,6 +17,61 @@ export interface LiveBoard {
   close(): Promise<void>;
 }
 
-export function startLiveBoard(_httpServer: Server, _context: ServerContext): Promise<LiveBoard> {
-  return Promise.resolve({ getSocketCount: () => 0, close: () => Promise.resolve() });
+export async function startLiveBoard(
+  httpServer: HttpServer,
+  context: ServerContext,
+): Promise<LiveBoard> {
+  const { database, clock, logger, notifications } = context;
+  let isClosed = false;
+  const io: LiveServer = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+    allowRequest: (_request, callback) => callback(null, !isClosed),
+  });
+  const { broadcastEvent, dropConnections } = createBroadcaster(io);
+  const feed = await openEventFeed(context, {
+    emitEvent: broadcastEvent,
+    resetClients: dropConnections,
+  });
+  const checkSessions = coalesceRuns(() => checkSocketSessions(context, io));
+
+  /** A failed task sends nothing, which clients show as Offline. The next interval retries it. */
+  function startTask(task: () => Promise<unknown>): void {
+    task().catch((error: unknown) => {
+      if (!isClosed) logger.warn({ err: error }, 'Live board task failed');
+    });
+  }
+
+  async function broadcastHeartbeat(): Promise<void> {
+    broadcastEvent('heartbeat', await feed.readHeartbeat());
+  }
+
+  io.use((socket, next) => void authenticateSocket(context, socket).then(next));
+  io.on('connection', (socket) => {
+    socket.emit('user:updated', { user: socket.data.session.user });
+    startTask(async () => socket.emit('heartbeat', await feed.readHeartbeat()));
+  });
+
+  const subscriptions = [
+    notifications.subscribe('board', () => startTask(feed.emitNewEvents)),
+    notifications.subscribe('agency', () => startTask(broadcastHeartbeat)),
+    notifications.subscribe('sessions', () => startTask(checkSessions)),
+  ];
+  const interval = setInterval(() => {
+    startTask(broadcastHeartbeat);
+    startTask(checkSessions);
+    startTask(() => refreshExpiredBriefs(database, clock.getNow()));
+  }, HEARTBEAT_INTERVAL_MS).unref();
+
+  return {
+    getSocketCount: () => io.sockets.sockets.size,
+    close() {
+      isClosed = true;
+      clearInterval(interval);
+      for (const unsubscribe of subscriptions) unsubscribe();
+      dropConnections();
+      return Promise.resolve();
+    },
+  };
 }

@@ -1,0 +1,33 @@
+/** A query on a silently broken connection can hang for minutes, and must not delay later runs. */
+const STALL_TIMEOUT_MS = 2000;
+
+function waitForSettlement(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, timeoutMs).unref();
+    const stopWaiting = (): void => {
+      clearTimeout(timer);
+      resolve();
+    };
+    promise.then(stopWaiting, stopWaiting);
+  });
+}
+
+/**
+ * Returns a function that resolves with the result of a run of `task` that started after the call,
+ * so the result is never stale. Calls made during one run share the next. Runs overlap only when
+ * one takes longer than STALL_TIMEOUT_MS.
+ */
+export function coalesceRuns<Result>(task: () => Promise<Result>): () => Promise<Result> {
+  let currentRunEnd = Promise.resolve();
+  let nextRun: Promise<Result> | null = null;
+
+  return () => {
+    nextRun ??= currentRunEnd.then(() => {
+      nextRun = null;
+      const run = task();
+      currentRunEnd = waitForSettlement(run, STALL_TIMEOUT_MS);
+      return run;
+    });
+    return nextRun;
+  };
+}

@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/schema';
+import { getIncidentWarnings } from '../records/incidentWarnings';
+import { lockBoard, lockCallWarnings } from './boardLock';
+import { getBoardSettings } from './boardSettings';
+import { hashJson } from './deriveCall';
+import { publishChanges } from './publishChanges';
+import { matchAny } from './rowSets';
+
+/**
+ * Returns the open calls whose published warnings differ from the records. The cost depends on the
+ * number of open calls, not on how many records changed. Requires `lockCallWarnings`.
+ */
+export async function findCallsWithStaleWarnings(database: Database, now: Date): Promise<string[]> {
+  const calls = await database
+    .selectFrom('publishedCalls')
+    .select(['id', 'incidentId', 'warningsHash'])
+    .where('isOpen', '=', true)
+    .where('incidentId', 'is not', null)
+    .$narrowType<{ incidentId: string }>()
+    .execute();
+  if (calls.length === 0) return [];
+  const incidentIds = [...new Set(calls.map((call) => call.incidentId))];
+  const warnings = await getIncidentWarnings(database, incidentIds, now);
+  return calls
+    .filter((call) => hashJson(warnings.get(call.incidentId) ?? []) !== call.warningsHash)
+    .map((call) => call.id);
+}
+
+/** Returns the open calls in `buildingKeys` and in the old and new buildings of `callIds`. */
+export async function findOpenCallsInBuildings(
+  database: Database,
+  { callIds, buildingKeys = [] }: { callIds: string[]; buildingKeys?: string[] },
+): Promise<string[]> {
+  if (callIds.length + buildingKeys.length === 0) return [];
+  const { rows } = await sql<{ id: string }>`
+    select id from published_calls
+    where is_open and building_key in (
+      select building_key from calls where id = ${matchAny(callIds)}
+      union all select building_key from published_calls where id = ${matchAny(callIds)}
+      union all select unnest(${buildingKeys}::text[])
+    )
+  `.execute(database);
+  return rows.map((row) => row.id);
+}
+
+async function findCallsBriefedBeforeToday(database: Database, now: Date): Promise<string[]> {
+  const openCalls = database.selectFrom('publishedCalls').select('id').where('isOpen', '=', true);
+  // A server that has no agency yet has no settings to read.
+  if (!(await openCalls.limit(1).executeTakeFirst())) return [];
+  const { today } = await getBoardSettings(database, now);
+  const calls = await openCalls.where('briefDate', '<', today).execute();
+  return calls.map((call) => call.id);
+}
+
+/** Takes warnings and hazards whose last day has ended off open calls. Locks only once a day. */
+export async function refreshExpiredBriefs(database: Database, now: Date): Promise<void> {
+  const briefCallIds = await findCallsBriefedBeforeToday(database, now);
+  if (briefCallIds.length === 0) return;
+  await database.transaction().execute(async (transaction) => {
+    await lockCallWarnings(transaction);
+    await lockBoard(transaction);
+    await publishChanges(transaction, { briefCallIds }, now);
+  });
+}

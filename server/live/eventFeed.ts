@@ -1,0 +1,98 @@
+import {
+  HEARTBEAT_INTERVAL_MS,
+  type BoardEventName,
+  type Heartbeat,
+} from '@watchlamp/contract/events';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { coalesceRuns } from '../board/coalesceRuns';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/schema';
+import { getLinkLastHeardAt } from '../link/keys';
+
+/** Sockets flush and requests are served between batches. */
+const EVENT_BATCH_SIZE = 25;
+
+interface StoredEvent {
+  revision: number;
+  name: BoardEventName;
+  payload: object;
+}
+
+export interface EventListener {
+  emitEvent(name: BoardEventName, payload: object): void;
+  /** Called when the next event cannot follow the last: it was pruned, or a backup was restored. */
+  resetClients(): void;
+}
+
+export interface EventFeed {
+  /** Emits, in order, every event that was committed before the call. */
+  emitNewEvents(): Promise<void>;
+  /** Emits new events first. Rejects unless the database answered in time. */
+  readHeartbeat(): Promise<Heartbeat>;
+}
+
+/** One statement, so that `events` is empty only if `revision` is not ahead or they were pruned. */
+function readEventBatch(
+  database: Database,
+  afterRevision: number,
+): Promise<{ revision: number; events: StoredEvent[] }> {
+  const events = database
+    .selectFrom('boardEvents')
+    .select(['revision', 'name', 'payload'])
+    .where('revision', '>', afterRevision)
+    .orderBy('revision')
+    .limit(EVENT_BATCH_SIZE);
+  return database
+    .selectFrom('board')
+    .select(['revision', jsonArrayFrom(events).as('events')])
+    .executeTakeFirstOrThrow();
+}
+
+export async function openEventFeed(
+  { database, clock }: ServerContext,
+  listener: EventListener,
+): Promise<EventFeed> {
+  const board = await database.selectFrom('board').select('revision').executeTakeFirstOrThrow();
+  let emittedRevision = board.revision;
+
+  const emitNewEvents = coalesceRuns(async () => {
+    for (;;) {
+      const afterRevision = emittedRevision;
+      const { revision, events } = await readEventBatch(database, afterRevision);
+      // A later run overtook this one while it was stalled.
+      if (emittedRevision !== afterRevision) continue;
+
+      if (revision !== afterRevision && events[0]?.revision !== afterRevision + 1) {
+        emittedRevision = revision;
+        listener.resetClients();
+        return;
+      }
+      for (const event of events) {
+        emittedRevision = event.revision;
+        listener.emitEvent(event.name, { revision: event.revision, ...event.payload });
+      }
+      if (emittedRevision >= revision) return;
+    }
+  });
+
+  const readHeartbeat = coalesceRuns(async (): Promise<Heartbeat> => {
+    const startTime = performance.now();
+    const [agency, linkLastHeardAt] = await Promise.all([
+      database.selectFrom('agency').select('version').executeTakeFirst(),
+      getLinkLastHeardAt(database),
+      emitNewEvents(),
+    ]);
+    const durationMs = Math.round(performance.now() - startTime);
+    if (durationMs > HEARTBEAT_INTERVAL_MS) {
+      throw new Error(`Heartbeat discarded: reading the database took ${durationMs} ms`);
+    }
+    return {
+      revision: emittedRevision,
+      serverTime: clock.getNow().toISOString(),
+      linkLastHeardAt,
+      agencyVersion: agency?.version ?? 0,
+    };
+  });
+
+  return { emitNewEvents, readHeartbeat };
+}
