@@ -3,6 +3,8 @@ import { changeCountsSchema } from './link/changes';
 import { createTextSchema, MAX_LABEL_LENGTH } from './primitives';
 
 export const MAX_IMPORT_UPLOAD_BYTES = 2 * 1024 ** 3;
+export const UPLOAD_TOO_LARGE_MESSAGE =
+  'The file is larger than 2 GB. Split it, or use the import command.';
 export const IMPORT_RETENTION_HOURS = 24;
 const MAX_JOINED_COLUMN_COUNT = 20;
 
@@ -58,8 +60,13 @@ export const importProgressSchema = z.object({
   phase: z.enum(['checking', 'loading']),
   /** The completed share of the phase, from 0 to 1. */
   fraction: z.number(),
-  /** `skipped` counts totals, page footers and repeated headers. */
-  counts: changeCountsSchema.extend({ refused: z.int(), skipped: z.int() }),
+  counts: changeCountsSchema.extend({
+    refused: z.int(),
+    /** Totals, page footers and repeated headers. */
+    skipped: z.int(),
+    /** Loaded warnings and involvements that name a record which is not stored. */
+    unlinked: z.int(),
+  }),
   firstRefusals: z.array(refusalSchema),
 });
 export type ImportProgress = z.infer<typeof importProgressSchema>;
@@ -104,3 +111,12 @@ export const importPreviewSchema = z.object({
   ),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
+
+export const importUploadQuerySchema = z.object({ kind: importKindSchema });
+export const importUploadParamsSchema = z.object({ id: z.uuid().toLowerCase() });
+
+/** `names.csv` gives `names.refused.csv`, or `names.2.refused.csv` for `copyNumber` 2. */
+export function getRefusedRowsFileName(sourceFileName: string, copyNumber = 1): string {
+  const baseName = sourceFileName.replace(/((\.\d+)?\.refused)?\.(csv|tsv|txt)$/i, '');
+  return copyNumber > 1 ? `${baseName}.${copyNumber}.refused.csv` : `${baseName}.refused.csv`;
+}

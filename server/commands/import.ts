@@ -56,7 +56,7 @@ async function importFile(
   await assertRegularFile(path);
   const refusedDirectory = refusedDir ? resolveTypedPath(refusedDir) : dirname(path);
   if (refusedDir) await mkdir(refusedDirectory, { recursive: true });
-  const refusedRowsOutput = createRefusedRowsOutput(path, refusedDirectory);
+  const refusedRowsOutput = createRefusedRowsOutput(basename(path), refusedDirectory);
 
   const source = { kind, path, mapping, dateOrder, repeatedHour };
   const plan = await planImport(context.database, source, context.clock.getNow());

@@ -5,6 +5,7 @@ import { LINK_SQL } from './migrations/003-link';
 import { BOARD_SQL } from './migrations/004-board';
 import { RECORDS_SQL } from './migrations/005-records';
 import { ATTACHMENTS_SQL } from './migrations/006-attachments';
+import { IMPORTS_SQL } from './migrations/007-imports';
 import type { Database } from './schema';
 
 function createMigration(statements: string): Migration {
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-board': createMigration(BOARD_SQL),
   '005-records': createMigration(RECORDS_SQL),
   '006-attachments': createMigration(ATTACHMENTS_SQL),
+  '007-imports': createMigration(IMPORTS_SQL),
 };
 
 /** Kysely migrates in one transaction under an advisory lock, so nodes may start concurrently. */

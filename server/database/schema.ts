@@ -4,6 +4,7 @@ import type { AgencyTables } from '../agency/tables';
 import type { AttachmentTables } from '../attachments/tables';
 import type { AuditTables } from '../audit/tables';
 import type { BoardTables } from '../board/tables';
+import type { ImportTables } from '../importer/uploads/tables';
 import type { LinkTables } from '../link/tables';
 import type { PrefsTables } from '../prefs/tables';
 import type { RecordTables } from '../records/tables';
@@ -13,6 +14,7 @@ export type Tables = AccountTables &
   AttachmentTables &
   AuditTables &
   BoardTables &
+  ImportTables &
   LinkTables &
   PrefsTables &
   RecordTables;

@@ -9,7 +9,8 @@ import { InvalidValue } from './values/invalidValue';
 import { createValueReaders } from './values/valueReaders';
 
 const MAX_QUOTED_LENGTH = 60;
-const REPLACEMENT_CHARACTER = '\uFFFD';
+/** An undecodable byte, or UTF-8 that was read as Windows-1252, as in "PeÃ±a". */
+const GARBLED_TEXT = /\uFFFD|[ÂÃ][\u00A1-\u00BF‘‰“œš]|â€/;
 
 export interface ConvertedRow {
   /** For a refused row, the values that could be read. */
@@ -54,7 +55,7 @@ export function createRowConverter(plan: ImportPlan): (row: CsvRow) => Converted
         causes.push(`${name}: ${quoteCells(cells)} ${value.reason}`);
       } else if (value === null && !isNullable) {
         causes.push(`${name}: A value is required`);
-      } else if (cells.some((cell) => cell.includes(REPLACEMENT_CHARACTER))) {
+      } else if (cells.some((cell) => GARBLED_TEXT.test(cell))) {
         causes.push(`${name}: ${quoteCells(cells)} lost a character to a wrong encoding`);
       } else {
         item[name] = value;

@@ -3,6 +3,7 @@ import type { ImportProgress } from '@watchlamp/contract/import';
 import { writeAuditEntry, type Actor } from '../audit/auditLog';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
+import { getAuditSubject } from './auditSubject';
 import { checkFile } from './checkFile';
 import { assertMatchesComplete } from './columns/matchProblems';
 import { formatRefusedRows, formatRefusedRowsHeader } from './csv/refusedRowsFile';
@@ -10,9 +11,11 @@ import { KIND_DEFINITIONS } from './importKinds';
 import type { ImportPlan } from './importPlan';
 import { readBatches, removeRepeatedKeys, type Batch } from './readBatches';
 import { runWithRepeatedKeyFinder } from './repeatedKeys';
-import { writeItems } from './writeItems';
+import { countUnlinkedItems } from './unlinkedItems';
+import { analyzeTables, writeItems } from './writeItems';
 
 const REPORTED_REFUSAL_COUNT = 10;
+const MIN_ADDED_COUNT_FOR_ANALYZE = 10_000;
 
 export interface ImportRun {
   plan: ImportPlan;
@@ -26,7 +29,7 @@ export interface ImportRun {
 }
 
 export function createInitialProgress(): ImportProgress {
-  const counts = { added: 0, changed: 0, unchanged: 0, refused: 0, skipped: 0 };
+  const counts = { added: 0, changed: 0, unchanged: 0, refused: 0, skipped: 0, unlinked: 0 };
   return { phase: 'checking', fraction: 0, counts, firstRefusals: [] };
 }
 
@@ -49,11 +52,13 @@ async function loadBatch(
     kind,
     now: dateSettings.now,
     isDryRun: run.isDryRun,
+    actor: run.actor,
   });
   counts.added += written.added;
   counts.changed += written.changed;
   counts.unchanged += written.unchanged + batch.repeatedCount;
   counts.skipped += batch.skippedCount;
+  counts.unlinked += await countUnlinkedItems(database, kind, items);
 
   if (batch.refusedRows.length > 0) {
     const header = counts.refused === 0 ? formatRefusedRowsHeader(table.headers) : '';
@@ -84,9 +89,8 @@ export async function runImport(
       ...actor,
       at: clock.getNow().toISOString(),
       action,
-      targetType: 'import',
-      targetId: plan.kind,
-      detail: { fileName, isDryRun, ...detail },
+      ...getAuditSubject({ kind: plan.kind, fileName }),
+      detail: { isDryRun, ...detail },
     });
   const progress: ImportProgress = { ...createInitialProgress(), phase: 'loading', fraction: 1 };
   const { keyField } = KIND_DEFINITIONS[plan.kind];
@@ -96,12 +100,20 @@ export async function runImport(
   try {
     await runWithRepeatedKeyFinder(database, async (findRepeatedKeys) => {
       const batches = removeRepeatedKeys(readAhead(readBatches(plan)), keyField, findRepeatedKeys);
-      for await (const batch of readAhead(batches)) await loadBatch(database, run, batch, progress);
+      try {
+        for await (const batch of readAhead(batches)) {
+          await loadBatch(database, run, batch, progress);
+        }
+      } finally {
+        // Waits for a batch being read ahead, which must not use the finder's released connection.
+        await batches.return(undefined);
+      }
     });
   } catch (error) {
     await writeAudit('import.interrupt', progress.counts);
     throw error;
   }
   await writeAudit('import.finish', progress.counts);
+  if (progress.counts.added >= MIN_ADDED_COUNT_FOR_ANALYZE) {await analyzeTables(database, plan.kind);}
   return progress;
 }

@@ -1,10 +1,18 @@
+import type { ImportKind } from '@watchlamp/contract/import';
 import { sumChangeCounts, type ChangeCounts } from '@watchlamp/contract/link/changes';
 import { sql } from 'kysely';
 import { upsertImportedUsers, type ImportedUser } from '../accounts/importUsers';
+import { writeAuditEntry, type Actor } from '../audit/auditLog';
 import type { Database, Transaction } from '../database/schema';
 import { applyLinkChanges } from '../link/applyLinkChanges';
-import type { ImportKind } from '@watchlamp/contract/import';
 import { KIND_DEFINITIONS, type ImportItem, type LinkImportKind } from './importKinds';
+
+interface WriteOptions {
+  kind: ImportKind;
+  now: Date;
+  isDryRun: boolean;
+  actor: Actor;
+}
 
 /** The link replaces whole items, so a field that the file lacks is filled from the stored row. */
 async function addStoredValues(
@@ -30,13 +38,32 @@ async function addStoredValues(
   });
 }
 
+/** A change of access is audited with the IDs of the users, in the same transaction. */
+async function upsertUsers(
+  transaction: Transaction,
+  users: ImportedUser[],
+  { now, actor }: WriteOptions,
+): Promise<ChangeCounts> {
+  const counts = await upsertImportedUsers(transaction, users, now);
+  if (counts.added + counts.changed === 0) return counts;
+  const userIds = users.map(({ id }) => id);
+  await writeAuditEntry(transaction, {
+    ...actor,
+    at: now.toISOString(),
+    action: 'import.users',
+    searchTerms: userIds,
+    detail: { userIds, ...counts },
+  });
+  return counts;
+}
+
 async function upsertItems(
   transaction: Transaction,
-  kind: ImportKind,
   items: ImportItem[],
-  now: Date,
+  options: WriteOptions,
 ): Promise<ChangeCounts> {
-  if (kind === 'users') return upsertImportedUsers(transaction, items as ImportedUser[], now);
+  const { kind, now } = options;
+  if (kind === 'users') return upsertUsers(transaction, items as ImportedUser[], options);
   const wholeItems = await addStoredValues(transaction, kind, items);
   return applyLinkChanges(transaction, { [kind]: wholeItems }, now);
 }
@@ -45,13 +72,19 @@ async function upsertItems(
 export async function writeItems(
   database: Database,
   items: ImportItem[],
-  { kind, now, isDryRun }: { kind: ImportKind; now: Date; isDryRun: boolean },
+  options: WriteOptions,
 ): Promise<ChangeCounts> {
   if (items.length === 0) return sumChangeCounts([]);
   return database.transaction().execute(async (transaction) => {
-    if (isDryRun) await sql`savepoint dry_run`.execute(transaction);
-    const counts = await upsertItems(transaction, kind, items, now);
-    if (isDryRun) await sql`rollback to savepoint dry_run`.execute(transaction);
+    if (options.isDryRun) await sql`savepoint dry_run`.execute(transaction);
+    const counts = await upsertItems(transaction, items, options);
+    if (options.isDryRun) await sql`rollback to savepoint dry_run`.execute(transaction);
     return counts;
   });
+}
+
+/** Without this, searches are planned for the table's old size until autovacuum reaches it. */
+export async function analyzeTables(database: Database, kind: ImportKind): Promise<void> {
+  const tableNames = kind === 'persons' ? [kind, 'alternateNames', 'nameSignatures'] : [kind];
+  await sql`analyze (skip_locked) ${sql.join(tableNames.map((name) => sql.table(name)))}`.execute(database);
 }

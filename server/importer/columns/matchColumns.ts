@@ -2,11 +2,11 @@ import type { ColumnMapping, ImportKind } from '@watchlamp/contract/import';
 import type { CsvTable } from '../csv/openTable';
 import { ImportError } from '../importError';
 import { KIND_DEFINITIONS } from '../importKinds';
-import type { HeaderRule, ImportField } from './importField';
+import { ADDRESS_FIELD, type HeaderRule, type ImportField } from './importField';
 import { normalizeName } from './normalizeName';
 
 /** Open-data portals put a point, not an address, in a column named Location. */
-const COORDINATES = /^(?:POINT ?)?\(?-?\d+\.\d+,? ?-?\d+\.\d+\)?$/;
+const COORDINATES = /^(?:POINT ?)?\(?-?\d+\.\d+[, ]+-?\d+\.\d+\)?$/;
 
 export interface FieldMatch {
   field: ImportField;
@@ -55,9 +55,7 @@ function findMappedColumn({ columnNames }: CsvTable, name: string): number {
 }
 
 function applyRule(table: CsvTable, rule: HeaderRule): ColumnChoice | null {
-  const mainIndexes = findIndexes(table.headers, rule.headers).filter(
-    (index) => !table.sampleRows.some(({ cells }) => COORDINATES.test(cells[index] ?? '')),
-  );
+  const mainIndexes = findIndexes(table.headers, rule.headers);
   if (mainIndexes.length === 0) return null;
   const findParts = (parts: string[][] = []): number[][] =>
     parts.map((headers) => findIndexes(table.headers, headers));
@@ -68,15 +66,17 @@ function applyRule(table: CsvTable, rule: HeaderRule): ColumnChoice | null {
     : { columnIndexes: parts.flat(), ambiguousIndexes: [] };
 }
 
-function hasSampleValue(table: CsvTable, choice: ColumnChoice): boolean {
+function hasSampleValue(table: CsvTable, choice: ColumnChoice, pattern: RegExp): boolean {
   const indexes = [...choice.columnIndexes, ...choice.ambiguousIndexes];
-  return table.sampleRows.some(({ cells }) => indexes.some((index) => cells[index]));
+  return table.sampleRows.some(({ cells }) => indexes.some((index) => pattern.test(cells[index] ?? '')));
 }
 
 function matchByHeader(table: CsvTable, field: ImportField, isRequired: boolean): ColumnChoice {
-  const choices = listRules(field).flatMap((rule) => applyRule(table, rule) ?? []);
+  const choices = listRules(field)
+    .flatMap((rule) => applyRule(table, rule) ?? [])
+    .filter((choice) => field !== ADDRESS_FIELD || !hasSampleValue(table, choice, COORDINATES));
   // An export may carry an unused Date_Time column beside its filled Date and Time columns.
-  const filledChoice = isRequired && choices.find((choice) => hasSampleValue(table, choice));
+  const filledChoice = isRequired && choices.find((choice) => hasSampleValue(table, choice, /./));
   return filledChoice || (choices[0] ?? { columnIndexes: [], ambiguousIndexes: [] });
 }
 

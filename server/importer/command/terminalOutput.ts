@@ -51,11 +51,14 @@ export function printResult(
   { counts, firstRefusals }: ImportProgress,
   { isDryRun, refusedRowsPath }: { isDryRun: boolean; refusedRowsPath: string | null },
 ): void {
-  const { added, changed, unchanged, refused, skipped } = counts;
+  const { added, changed, unchanged, refused, skipped, unlinked } = counts;
   for (const { line, cause } of firstRefusals) printLine(`Line ${line}: ${cause}`);
   if (refused > firstRefusals.length) printLine(`... and ${refused - firstRefusals.length} more`);
   if (refusedRowsPath) printLine(`The refused rows, with line and cause: ${refusedRowsPath}`);
   if (skipped > 0) printLine(`Lines skipped as totals, footers or repeated headers: ${skipped}`);
+  if (unlinked > 0) {
+    printLine(`Rows that name a record not yet stored, and show nowhere until it is: ${unlinked}`);
+  }
   if (isDryRun) printLine('Dry run: nothing was saved. A real run would give:');
   printLine(`${added} added, ${changed} changed, ${unchanged} unchanged, ${refused} refused`);
 }

@@ -1,16 +1,15 @@
 import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
-import { getDecoder } from 'iconv-lite';
+import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { ImportError } from '../importError';
 
 /** Small, because a server node also serves dispatches between the chunks of an import. */
 const CHUNK_BYTES = 16 * 1024;
 
-const SUPPORTED_ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'] as const;
+const SUPPORTED_ENCODINGS = ['utf-8', 'utf-16', 'cp1252'] as const;
 /** Detected only to be refused by name, since their bytes are also valid Windows-1252. */
 const REFUSED_ENCODINGS = ['cp1251', 'cp932', 'cp949', 'gb18030', 'utf-32'];
-const RESAVE_ADVICE = 'Save it as "CSV UTF-8" and import that.';
 
 export type Encoding = (typeof SUPPORTED_ENCODINGS)[number];
 
@@ -37,28 +36,21 @@ export async function detectEncoding(path: string): Promise<Encoding> {
   const cause = encoding
     ? `The file appears to use the ${encoding} encoding, which is not supported.`
     : `The file is not CSV text; it appears to be ${mimeType}.`;
-  throw new ImportError('unsupported_encoding', `${cause} ${RESAVE_ADVICE}`);
+  throw new ImportError('unsupported_encoding', `${cause} Save it as "CSV UTF-8" and import that.`);
 }
 
-/** Yields the file's text with every line end as LF. */
+/** Yields the file's text with every line end as LF. An invalid byte becomes U+FFFD. */
 export async function* decodeFile(path: string, encoding: Encoding): AsyncGenerator<TextChunk> {
-  const decoder = getDecoder(encoding, { fatal: true });
+  const decoder = iconv.getDecoder(encoding);
   const chunks: AsyncIterable<Buffer> = createReadStream(path, { highWaterMark: CHUNK_BYTES });
   let bytesRead = 0;
   let isAfterCarriageReturn = false;
-  try {
-    for await (const chunk of chunks) {
-      bytesRead += chunk.length;
-      const decoded = decoder.write(chunk);
-      const text = isAfterCarriageReturn ? decoded.replace(/^\n/, '') : decoded;
-      isAfterCarriageReturn = decoded.endsWith('\r');
-      yield { text: text.replace(/\r\n?/g, '\n'), bytesRead };
-    }
-    yield { text: (decoder.end() ?? '').replace(/\r\n?/g, '\n'), bytesRead };
-  } catch (error) {
-    // A fatal decoder reports invalid bytes as a TypeError.
-    if (!(error instanceof TypeError)) throw error;
-    const cause = `The file holds bytes that are not valid in its encoding, ${encoding}.`;
-    throw new ImportError('invalid_encoding', `${cause} ${RESAVE_ADVICE}`);
+  for await (const chunk of chunks) {
+    bytesRead += chunk.length;
+    const decoded = decoder.write(chunk);
+    const text = isAfterCarriageReturn ? decoded.replace(/^\n/, '') : decoded;
+    isAfterCarriageReturn = decoded.endsWith('\r');
+    yield { text: text.replace(/\r\n?/g, '\n'), bytesRead };
   }
+  yield { text: decoder.end() ?? '', bytesRead };
 }

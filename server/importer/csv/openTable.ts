@@ -101,6 +101,10 @@ export async function openTable(path: string, isKnownHeader: HeaderPredicate): P
   if (!best) throw new ImportError('empty_file', 'The file is empty or has no readable header.');
 
   const { source, header, followingRows } = best;
+  if (header.cells.length > MAX_COLUMN_COUNT) {
+    const message = `The file has ${header.cells.length} columns; the limit is ${MAX_COLUMN_COUNT}.`;
+    throw new ImportError('too_many_columns', message);
+  }
   const isRefusedRowsFile = isRefusedRowsHeader(header.cells);
   const headers = isRefusedRowsFile ? restoreRefusedCells(header.cells) : header.cells;
   const sampleRows = isRefusedRowsFile ? followingRows.map(restoreRefusedRow) : followingRows;

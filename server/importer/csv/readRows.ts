@@ -1,11 +1,9 @@
 import { CsvError, parse } from 'csv-parse';
+import { parse as parseText } from 'csv-parse/sync';
 import { ImportError } from '../importError';
 import { decodeFile, type Encoding } from './decodeFile';
 
 const MAX_ROW_CHARACTERS = 1_000_000;
-
-/** With `relax_quotes`, a value keeps its opening quote when no proper closing quote follows. */
-const QUOTE_OPEN_AT_LINE_END = /^"[^"]*\n/;
 
 export interface CsvSource {
   path: string;
@@ -24,6 +22,11 @@ export interface CsvRow {
 export interface RowChunk {
   rows: CsvRow[];
   bytesRead: number;
+}
+
+interface ParsedRecord {
+  record: string[];
+  raw: string;
 }
 
 function createUnclosedQuoteError(line: number): ImportError {
@@ -46,14 +49,27 @@ function toImportError(error: Error, line: number): Error {
 }
 
 /** Also removes what copying and fixed-width exports leave: no-break spaces and NUL padding. */
-function cleanCell(cell: string): string {
-  // csv-parse keeps the quotes of a value that has spaces between its closing quote and delimiter.
-  const text = cell.startsWith('"') ? cell.replace(/^"(.*)"\s+$/s, '$1') : cell;
+function cleanCell(text: string): string {
   if (!/[^ -~]/.test(text)) return text.trim();
   return text
     .replace(/[\0\u00A0]/g, ' ')
     .normalize('NFC')
     .trim();
+}
+
+/**
+ * With `relax_quotes`, a value keeps its opening quote unless a delimiter follows its closing one.
+ * A strict parse tells a well-formed row from one with a stray quote. Returns null when a stray
+ * quote has taken in further lines.
+ */
+function resolveQuotes({ record, raw }: ParsedRecord, delimiter: string): string[] | null {
+  const quotedCells = record.filter((cell) => cell.startsWith('"'));
+  if (quotedCells.length === 0) return record;
+  try {
+    return parseText(raw, { delimiter, trim: true })[0] ?? record;
+  } catch {
+    return quotedCells.some((cell) => cell.includes('\n')) ? null : record;
+  }
 }
 
 function countLineBreaks(cells: string[]): number {
@@ -70,12 +86,13 @@ export async function* readRows(source: CsvSource): AsyncGenerator<RowChunk> {
     from_line: source.firstLine,
     // Lets a quoted value follow ", ". `trim` would also reject a value such as `"Al" Smith`.
     ltrim: true,
+    raw: true,
     relax_quotes: true,
     relax_column_count: true,
     max_record_size: MAX_ROW_CHARACTERS,
   });
-  const records: string[][] = [];
-  parser.on('data', (record: string[]) => records.push(record));
+  const records: ParsedRecord[] = [];
+  parser.on('data', (record: ParsedRecord) => records.push(record));
   // Errors are taken from `parser.errored`, once the records before them have been numbered.
   parser.on('error', () => undefined);
   let nextLine = source.firstLine;
@@ -85,12 +102,13 @@ export async function* readRows(source: CsvSource): AsyncGenerator<RowChunk> {
     let failure: Error | null = null;
     for (const record of records.splice(0)) {
       const line = nextLine;
-      const lastLine = line + countLineBreaks(record);
-      const cells = record.map(cleanCell);
-      if (lastLine > line && cells.some((cell) => QUOTE_OPEN_AT_LINE_END.test(cell))) {
+      const values = resolveQuotes(record, source.delimiter);
+      if (!values) {
         failure = createUnclosedQuoteError(line);
         break;
       }
+      const lastLine = line + countLineBreaks(values);
+      const cells = values.map(cleanCell);
       if (cells.some((cell) => cell !== '')) rows.push({ line, lastLine, cells });
       nextLine = lastLine + 1;
     }

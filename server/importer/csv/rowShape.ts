@@ -28,7 +28,9 @@ export function isLayoutRow({ cells }: CsvRow, { headers }: CsvTable): boolean {
 
 /** Two stray quotes in one column form a valid multi-line value out of the rows between them. */
 function holdsSeveralRows({ cells }: CsvRow, delimiter: string): boolean {
+  // In prose, a comma or semicolon is followed by a space.
   const lines = cells
+    .map((cell) => cell.replaceAll(`${delimiter} `, ''))
     .join(delimiter)
     .split('\n')
     .filter((line) => line.trim() !== '');

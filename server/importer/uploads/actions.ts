@@ -1,0 +1,84 @@
+import type { ImportOptions, ImportRunOptions, ImportUpload } from '@watchlamp/contract/import';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../context';
+import type { Database, Transaction } from '../../database/schema';
+import { RequestError } from '../../http/requestError';
+import { planImport, type ImportPlan } from '../importPlan';
+import { createInitialProgress } from '../runImport';
+import { getUploadPaths } from './files';
+import { countRunningUploads, getUpload } from './queries';
+
+/** Each run holds pooled connections and takes processor time from live traffic. */
+const MAX_RUNNING_COUNT = 2;
+
+type NewUpload = Pick<ImportUpload, 'id' | 'kind' | 'fileName' | 'sizeBytes' | 'createdBy'>;
+
+export function planUpload(
+  { database, config, clock }: ServerContext,
+  { id, kind }: Pick<ImportUpload, 'id' | 'kind'>,
+  options: ImportOptions,
+): Promise<ImportPlan> {
+  const path = getUploadPaths(config, id).source;
+  return planImport(database, { ...options, kind, path }, clock.getNow());
+}
+
+export async function addUpload(
+  transaction: Transaction,
+  upload: NewUpload,
+  now: Date,
+): Promise<void> {
+  const createdAt = now.toISOString();
+  await transaction
+    .insertInto('importUploads')
+    .values({ ...upload, status: 'uploaded', createdAt, updatedAt: createdAt })
+    .execute();
+}
+
+/** One lock covers all uploads, so that it also guards the count of running ones. */
+async function lockIdleUpload(transaction: Transaction, id: string, now: Date): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('import_uploads'))`.execute(transaction);
+  const { status } = await getUpload(transaction, id, now);
+  if (status === 'running') {
+    throw new RequestError(409, 'import_running', 'This import is still running.');
+  }
+}
+
+export async function claimUpload(
+  transaction: Transaction,
+  id: string,
+  { runId, options, now }: { runId: string; options: ImportRunOptions; now: Date },
+): Promise<ImportUpload> {
+  await lockIdleUpload(transaction, id, now);
+  if ((await countRunningUploads(transaction, now)) >= MAX_RUNNING_COUNT) {
+    const message = `${MAX_RUNNING_COUNT} imports are already running. Wait for one to finish.`;
+    throw new RequestError(409, 'too_many_imports', message);
+  }
+  await transaction
+    .updateTable('importUploads')
+    .set({
+      status: 'running',
+      runId,
+      isStopRequested: false,
+      options,
+      progress: createInitialProgress(),
+      failure: null,
+      updatedAt: now.toISOString(),
+    })
+    .where('id', '=', id)
+    .execute();
+  return getUpload(transaction, id, now);
+}
+
+/** The run may be on another node, which sees the request when it next saves its progress. */
+export async function requestStop(database: Database, id: string): Promise<void> {
+  await database
+    .updateTable('importUploads')
+    .set({ isStopRequested: true })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function deleteUpload(transaction: Transaction, id: string, now: Date): Promise<void> {
+  await lockIdleUpload(transaction, id, now);
+  await transaction.deleteFrom('importUploads').where('id', '=', id).execute();
+}

@@ -1,0 +1,49 @@
+import type { ImportPreview } from '@watchlamp/contract/import';
+import { DateTime } from 'luxon';
+import type { ImportField } from '../columns/importField';
+import { describeMatchProblem, getColumnNames } from '../columns/matchProblems';
+import { isLayoutRow } from '../csv/rowShape';
+import type { ImportPlan } from '../importPlan';
+import { createRowConverter } from '../rowConverter';
+
+const PREVIEW_ROW_COUNT = 8;
+const MAX_PREVIEW_TEXT_LENGTH = 200;
+
+/** Months are spelled out, so that a wrong date order is plain to see. */
+function formatValue(value: unknown, field: ImportField, timeZone: string): string {
+  if (value === null || value === undefined) return '';
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (field.type === 'instant' || field.type === 'date') {
+    const localTime = DateTime.fromISO(String(value), { zone: timeZone, locale: 'en-US' });
+    return localTime.toFormat(field.type === 'date' ? 'MMM d, yyyy' : 'MMM d, yyyy HH:mm ZZZZ');
+  }
+  const text = Array.isArray(value) ? value.join('; ') : String(value);
+  return text.slice(0, MAX_PREVIEW_TEXT_LENGTH);
+}
+
+export function buildPreview(plan: ImportPlan): ImportPreview {
+  const { table, matches, dateSettings } = plan;
+  const dataRows = table.sampleRows.filter((row) => !isLayoutRow(row, table));
+  const convertRow = createRowConverter(plan);
+  return {
+    columns: table.columnNames.map((name, index) => {
+      const example = dataRows.find(({ cells }) => cells[index])?.cells[index] ?? '';
+      return { name, example: example.slice(0, MAX_PREVIEW_TEXT_LENGTH) };
+    }),
+    fields: matches.map((match) => ({
+      name: match.field.name,
+      label: match.field.label,
+      isRequired: match.isRequired,
+      columns: getColumnNames(table, match.columnIndexes),
+      problem: describeMatchProblem(match, table),
+    })),
+    rows: dataRows.slice(0, PREVIEW_ROW_COUNT).map((row) => {
+      const { item, cause } = convertRow(row);
+      const values = matches.map(
+        ({ field }) =>
+          [field.name, formatValue(item[field.name], field, dateSettings.timeZone)] as const,
+      );
+      return { line: row.line, values: Object.fromEntries(values), cause };
+    }),
+  };
+}
