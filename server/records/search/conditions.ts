@@ -10,6 +10,8 @@ export type Condition = RawBuilder<SqlBool>;
 export interface SearchTier {
   match: SearchMatch;
   candidates: RawBuilder<unknown>;
+  /** Weak evidence, which is read only if no earlier tier found anything. */
+  isFallback?: boolean;
 }
 
 /** What one search field accepts as each kind of match. A looser kind includes the stricter. */

@@ -11,6 +11,8 @@ export const SWAPPED_NAMES_DISTANCE = 0.6;
 const MAX_SINGLE_NAME_DISTANCE = 2.6;
 const MAX_FULL_NAME_DISTANCE = 4.2;
 const MAX_LOOKUP_COUNT = 200;
+/** A record without a first name cannot contradict the typed one. */
+const MISSING_FIRST_NAME: NameVariant = { field: 'first', key: '', distance: 2.5 };
 
 /** One index lookup: the name in `field` is `key`, and the other name is within a range. */
 export interface NameLookup extends NameVariant {
@@ -57,7 +59,7 @@ function listPrefixLookups(variants: NameVariant[], otherPrefix: string): NameLo
 /** The most promising combinations of name variants, nearest first. */
 export function listNameLookups(terms: PersonTerms, variants: NameVariants): NameLookup[] {
   return [
-    ...listPairLookups(variants.last, variants.first, 0),
+    ...listPairLookups(variants.last, [...variants.first, MISSING_FIRST_NAME], 0),
     ...listPairLookups(variants.first, variants.last, SWAPPED_NAMES_DISTANCE),
     ...listPrefixLookups(filterByField(variants.last, 'last'), terms.first.key),
     ...listPrefixLookups(filterByField(variants.first, 'first'), terms.last.key),

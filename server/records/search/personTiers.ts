@@ -5,33 +5,26 @@ import type { Database } from '../../database/schema';
 import { listNameParts } from '../names/alternateNames';
 import {
   findNameVariants,
-  RELATED_NAME_DISTANCE,
   type NameVariants,
   type PersonTerms,
   type TypedName,
 } from '../names/nameVariants';
-import type { NameField } from '../tables';
 import {
   listFieldTiers,
   matchKey,
-  matchPrefix,
   matchState,
   sortTiers,
-  type Condition,
   type FieldConditions,
   type SearchTier,
 } from './conditions';
-import { listNameLookups, SWAPPED_NAMES_DISTANCE, type NameLookup } from './nameLookups';
+import { listNameLookups } from './nameLookups';
 import { listNearDates } from './nearDates';
-
-/** Greater than the distances of any two near names together. */
-const DIFFERENT_NAME_DISTANCE = 100;
-
-const ALL_NAMES = sql`(
-  select id, last_key, first_key, dob, true as is_whole_name from persons
-  union all
-  select person_id, last_key, first_key, dob, is_whole_name from alternate_names
-) as name`;
+import {
+  ALL_NAMES,
+  selectByBirthDate,
+  selectByLookups,
+  selectByRareLastName,
+} from './personQueries';
 
 function parseName(name = ''): TypedName {
   return { key: toSearchKey(name), partKeys: listNameParts(name) };
@@ -68,56 +61,6 @@ function listTypedNameTiers({ last, first, dob }: PersonTerms): SearchTier[] {
   );
 }
 
-function selectByLookups(lookups: NameLookup[], condition: Condition): RawBuilder<unknown> {
-  return sql`
-    select found.id, lookup.distance
-    from rows from (
-      json_to_recordset(${JSON.stringify(lookups)})
-        as (field text, key text, "otherMin" text, "otherMax" text, distance float8)
-    ) with ordinality as lookup (field, key, other_min, other_max, distance, position),
-    lateral (
-      select id from ${ALL_NAMES} where field = 'last'
-        and last_key = key and first_key between other_min and other_max and ${condition}
-      union all
-      select id from ${ALL_NAMES} where field = 'first'
-        and first_key = key and last_key between other_min and other_max and ${condition}
-    ) as found
-    order by lookup.position
-  `;
-}
-
-/** Persons born on `terms.dob` for whom every typed name, or at least one, is near. */
-function selectByBirthDate(
-  terms: PersonTerms,
-  variants: NameVariants,
-  nearNames: 'every' | 'one',
-): RawBuilder<unknown> {
-  const selectDistance = (typedField: NameField, column: RawBuilder<unknown>): Condition => {
-    const { key } = terms[typedField];
-    if (!key) return sql`0`;
-    const entries = variants[typedField].map((variant) => [variant.key, variant.distance]);
-    // A shared initial supports another name, but is no evidence by itself.
-    const isPrefix = nearNames === 'every' ? matchPrefix(column, key) : sql`false`;
-    return sql`least(
-      (${JSON.stringify(Object.fromEntries(entries.reverse()))}::jsonb -> ${column})::float8,
-      case when ${isPrefix} then ${RELATED_NAME_DISTANCE}::float8 end,
-      ${DIFFERENT_NAME_DISTANCE}
-    )`;
-  };
-  return sql`
-    select * from (
-      select id, least(
-        ${selectDistance('last', sql`last_key`)} + ${selectDistance('first', sql`first_key`)},
-        ${selectDistance('last', sql`first_key`)} + ${selectDistance('first', sql`last_key`)}
-          + ${SWAPPED_NAMES_DISTANCE}
-      ) as distance
-      from ${ALL_NAMES} where dob = ${terms.dob}
-    ) as scored
-    where distance < ${DIFFERENT_NAME_DISTANCE * (nearNames === 'every' ? 1 : 2)}
-    order by distance
-  `;
-}
-
 function listSimilarSelections(terms: PersonTerms, variants: NameVariants): RawBuilder<unknown>[] {
   const lookups = listNameLookups(terms, variants);
   const byNameAlone = selectByLookups(lookups, sql`true`);
@@ -152,5 +95,8 @@ export async function* generatePersonTiers(
   const variants = await findNameVariants(database, terms);
   for (const candidates of listSimilarSelections(terms, variants)) {
     yield { match: 'similar', candidates };
+  }
+  if (terms.last.key) {
+    yield { match: 'similar', candidates: selectByRareLastName(terms.last.key), isFallback: true };
   }
 }

@@ -77,6 +77,7 @@ async function collectCandidates(
   }
 
   for await (const tier of getTiers(database, query)) {
+    if (tier.isFallback && candidates.size > 0) break;
     const limit = MAX_SEARCH_RESULT_COUNT + 1 - candidates.size;
     // A person who matches under several names fills several rows, so one read may fall short.
     let hasMoreRows = true;
