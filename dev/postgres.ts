@@ -1,10 +1,18 @@
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 
+const SOCKET_DIRECTORY = '/var/run/postgresql';
+
+/** Linux packages admit a local user without a password only over the Unix socket. */
+function getLocalUrl(): string {
+  const host = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.5432`) ? SOCKET_DIRECTORY : 'localhost';
+  return `postgres://${encodeURIComponent(userInfo().username)}@${encodeURIComponent(host)}:5432/postgres`;
+}
+
 /** The PostgreSQL server on which development, tests and benchmarks create their own databases. */
 export function getMaintenanceUrl(): string {
-  const localUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432/postgres`;
-  return process.env.DATABASE_URL || localUrl;
+  return process.env.DATABASE_URL || getLocalUrl();
 }
 
 export function getDatabaseUrl(databaseName: string): string {

@@ -3,6 +3,8 @@ import { labelSchema } from '@watchlamp/contract/primitives';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { initializeAgency } from '../agency/actions';
+import { lockBoard } from '../board/boardLock';
+import { refreshBoard } from '../board/publishChanges';
 import { auditCommand, runWithDatabase } from './commandContext';
 
 const optionsSchema = z.object({ name: labelSchema, timeZone: timeZoneSchema });
@@ -17,12 +19,12 @@ export function registerInitCommand(program: Command): void {
       const identity = optionsSchema.parse(options);
       await runWithDatabase(({ database, clock }) =>
         database.transaction().execute(async (transaction) => {
+          const now = clock.getNow();
+          await lockBoard(transaction);
           await initializeAgency(transaction, identity);
-          await auditCommand(
-            transaction,
-            { action: 'agency.init', detail: identity },
-            clock.getNow(),
-          );
+          // A new time zone can change which warnings are still active on open calls.
+          await refreshBoard(transaction, now);
+          await auditCommand(transaction, { action: 'agency.init', detail: identity }, now);
         }),
       );
       console.log(`${identity.name} is set up, in ${identity.timeZone}.`);

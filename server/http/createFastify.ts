@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { createSecureContext, type SecureContextOptions } from 'node:tls';
 import fastifyHelmet from '@fastify/helmet';
@@ -24,6 +25,19 @@ function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Config): SecureContextO
   }
 }
 
+/** Fastify's own decoding would replace the bytes of a Latin-1 name with U+FFFD. */
+function registerJsonParser(server: FastifyInstance): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<Buffer>(
+    'application/json',
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      if (isUtf8(body)) void parseJson(request, body.toString(), done);
+      else done(new RequestError(400, 'invalid_request', 'The request body is not UTF-8'));
+    },
+  );
+}
+
 function configureBodyHandling(server: FastifyInstance): void {
   // HTTP clients often send Content-Type on a POST with no body, which Fastify would refuse.
   server.addHook('onRequest', (request, _reply, done) => {
@@ -32,7 +46,8 @@ function configureBodyHandling(server: FastifyInstance): void {
     if (!hasBody) delete headers['content-type'];
     done();
   });
-  server.removeContentTypeParser('text/plain');
+  server.removeAllContentTypeParsers();
+  registerJsonParser(server);
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
     const result = schema.safeParse(input ?? {});
     return result.success ? { value: result.data } : { error: result.error };

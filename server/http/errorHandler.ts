@@ -25,6 +25,10 @@ function toRequestError(error: unknown, request: FastifyRequest): RequestError {
     const { bodyLimit } = request.routeOptions;
     return new RequestError(413, 'too_large', `The request body is over ${bodyLimit} bytes`);
   }
+  if (code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    const expectedTypes = 'application/json, or multipart/form-data for a file';
+    return new RequestError(415, 'unsupported_media_type', `Content-Type must be ${expectedTypes}`);
+  }
   if (statusCode < 500) {
     return new RequestError(statusCode, CODE_BY_STATUS[statusCode] ?? 'invalid_request', message);
   }

@@ -1,19 +1,28 @@
 import { pruneAccountData } from '../accounts/prune';
+import { pruneAbandonedUploads } from '../attachments/pruning';
+import { pruneBoardEvents } from '../board/boardEvents';
+import { pruneUnitFacts } from '../board/unitFacts';
 import type { ServerContext } from '../context';
 import { startRepeatingTask, type RepeatingTask } from '../repeatingTask';
 
 const PRUNING_INTERVAL_MS = 10 * 60_000;
+const BOARD_RETENTION_MS = 60 * 60_000;
 
 /** Each job is safe to run on several nodes at once. */
 function createPruningJobs(context: ServerContext): Record<string, () => Promise<unknown>> {
   const { database, clock } = context;
+  const now = clock.getNow();
+  const boardCutoff = new Date(now.getTime() - BOARD_RETENTION_MS);
   return {
-    accounts: () => pruneAccountData(database, clock.getNow()),
+    accounts: () => pruneAccountData(database, now),
+    boardEvents: () => pruneBoardEvents(database, boardCutoff),
+    unitFacts: () => pruneUnitFacts(database, boardCutoff),
+    uploads: () => pruneAbandonedUploads(context),
   };
 }
 
 /** A job that fails is logged and does not block the others. */
-export async function pruneExpiredData(context: ServerContext): Promise<void> {
+async function pruneExpiredData(context: ServerContext): Promise<void> {
   for (const [job, runJob] of Object.entries(createPruningJobs(context))) {
     await runJob().catch((error: unknown) => {
       context.logger.warn({ err: error, job }, 'Pruning failed');

@@ -1,0 +1,62 @@
+// Exports the iOS and Android bundles, and reads the source maps of everything that ships.
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import { dirname, join, relative } from 'node:path';
+import { execa } from 'execa';
+import { resolveFromRoot } from '../../dev/paths';
+import { OFFLINE_EXPO_ENVIRONMENT } from '../../dev/webBuilds';
+import { withTemporaryDirectory } from './withTemporaryDirectory';
+
+const ROOT_DIRECTORY = resolveFromRoot('');
+const TOOLING_PATH = /^(dev|test|bench|scripts)\//;
+
+/** Returns paths relative to the checkout. Without `sourceRoot`, a map's paths are relative to it. */
+async function listSources(bundleDirectory: string, sourceRoot?: string) {
+  const paths: string[] = [];
+  for (const name of await readdir(bundleDirectory)) {
+    if (!name.endsWith('.map')) continue;
+    const mapFile = join(bundleDirectory, name);
+    const { sources } = JSON.parse(await readFile(mapFile, 'utf8'));
+    for (const source of sources) {
+      paths.push(relative(ROOT_DIRECTORY, join(sourceRoot ?? dirname(mapFile), source)));
+    }
+  }
+  return paths;
+}
+
+/** Finding `ownDirectory` shows that paths were resolved correctly, so the check cannot pass vacuously. */
+function assertNoTooling(bundleName: string, sources: string[], ownDirectory: string) {
+  const ownSourceCount = sources.filter((path) => path.startsWith(ownDirectory)).length;
+  assert.ok(ownSourceCount > 0, `${bundleName}: no source is under ${ownDirectory}`);
+  assert.deepEqual(
+    sources.filter((path) => TOOLING_PATH.test(path)),
+    [],
+  );
+  console.log(
+    `${bundleName}: ${sources.length} sources, none from dev/, test/, bench/ or scripts/`,
+  );
+}
+
+assertNoTooling('Server', await listSources(resolveFromRoot('dist/server')), 'server/link/');
+assertNoTooling(
+  'Back office',
+  await listSources(resolveFromRoot('dist/server/backoffice/assets')),
+  'backoffice/',
+);
+
+await withTemporaryDirectory(async (outputDirectory) => {
+  const run = execa({
+    cwd: resolveFromRoot('mobile'),
+    env: OFFLINE_EXPO_ENVIRONMENT,
+    preferLocal: true,
+  });
+  // The Hermes compiler has no build for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  const options = ['--source-maps', ...(hasHermesCompiler ? [] : ['--no-bytecode'])];
+  await run`expo export --platform ios --platform android --output-dir ${outputDirectory} ${options}`;
+
+  for (const platform of ['ios', 'android']) {
+    const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
+    assertNoTooling(platform, await listSources(bundleDirectory, ROOT_DIRECTORY), 'mobile/app/');
+  }
+});
