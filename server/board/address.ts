@@ -1,4 +1,4 @@
-import { DIRECTIONALS, NAME_WORDS, NUMBERED_ROUTE_TYPES, STREET_TYPES } from './addressWords';
+import { DIRECTIONALS, NAME_WORDS, STREET_TYPES } from './addressWords';
 
 /** Both keys are null for an address that identifies no location, so it matches nothing in SQL. */
 export interface AddressKeys {
@@ -7,27 +7,59 @@ export interface AddressKeys {
   apartmentKey: string | null;
 }
 
+interface Location {
+  buildingKey: string;
+  apartmentIds: string[];
+  /** Ranks the comma-separated parts of an address, of which a business or a city scores lowest. */
+  score: number;
+}
+
+/** Normalization can lengthen a text, and PostgreSQL limits the size of an index entry. */
+const MAX_KEY_LENGTH = 200;
+
 const DESIGNATOR =
   'APARTMENT|APT|UNIT|SUITE|STE|ROOM|RM|FLOOR|FL|BUILDING|BLDG|LOT|SPACE|SPC|TRAILER|TRLR';
-const APARTMENT_ID = String.raw`(?:[A-Z]{0,2}-?\d[A-Z\d-]*|[A-Z]{1,2}|REAR|FRONT|UPPER|LOWER)\b`;
+const STREET_TYPE = [...STREET_TYPES.keys()].join('|');
+const APARTMENT_NAME = 'REAR|FRONT|UPPER|LOWER|UPSTAIRS|DOWNSTAIRS|BASEMENT';
+const APARTMENT_ID = String.raw`(?!(?:${STREET_TYPE})\b)(?:[A-Z]{0,2}-?\d[A-Z\d-]*|[A-Z]{1,2}|${APARTMENT_NAME})\b`;
 const APARTMENT_PATTERN = new RegExp(
   String.raw`(?:\b(?:${DESIGNATOR})(?![A-Z]) ?(?:#|NO\b)?|#) ?(${APARTMENT_ID})`,
   'g',
 );
-const TRAILING_ZIP_PATTERN = new RegExp(String.raw`(?<!#|\b(?:APT|UNIT|STE)) \d{5}(-\d{4})?$`);
+/** An apartment that follows the street without a designator, as in "12 Main St 4B". */
+const BARE_APARTMENT_PATTERN = new RegExp(String.raw`\d|^([A-Z]|${APARTMENT_NAME})$`);
+const TRAILING_ZIP_PATTERN = /(?<!#|\b(?:APT|UNIT|STE|SUITE)) \d{5}(-\d{4})?(,? USA?)?$/;
+/** A slash separates streets, except in a fraction such as "12 1/2". */
 const INTERSECTION_SEPARATOR = /[&@\\]|(?<!\b\d)\/|\/(?!\d\b)| AND | AT /;
+const NUMBERED_ROUTE_PATTERN = /\b(HWY|RTE|LOOP|(COUNTY|CO|STATE|FARM|RANCH|FOREST|TOWNSHIP) RD)$/;
 const UNKNOWN_PATTERN =
-  /^(0 )?((ADDRESS|LOCATION) )?(UNK|UNKN|UNKNOWN)\b|^(0|N A|NA|NONE|NULL|TBD|NO (ADDRESS|LOCATION)|NOT (AVAILABLE|GIVEN|KNOWN|PROVIDED))?$/;
+  /^(0 )?((ADDRESS|LOCATION) )?(UNK|UNKN|UNKNOWN)\b|^(0|N A|NA|NONE|NULL|TBD|NO (ADDRESS|LOCATION)|NOT (AVAILABLE|GIVEN|KNOWN|PROVIDED))$/;
+/** Matches in "N W Main St", but not in "N W St", where the second word is the name. */
+const SPLIT_DIRECTIONAL_PATTERN = new RegExp(
+  String.raw`\b(?:([NS]) ([EW])|(NORTH|SOUTH)[ -](EAST|WEST))\b(?! (?:${STREET_TYPE})\b(?! (?:${STREET_TYPE})\b))`,
+  'g',
+);
+const COMPOUND_ORDINAL_PATTERN =
+  /\b([A-Z]+TY)[ -](FIRST|SECOND|THIRD|FOURTH|FIFTH|SIXTH|SEVENTH|EIGHTH|NINTH)\b/g;
 
 function normalizeText(address: string): string {
   return address
+    .replaceAll('½', ' 1/2')
     .normalize('NFKD')
     .replace(/[\p{M}'’]/gu, '')
     .toUpperCase()
-    .replace(/\b([NS])\.([EW])\b/g, '$1$2')
     .replace(/[.\s]+/g, ' ')
+    .replace(SPLIT_DIRECTIONAL_PATTERN, '$1$2$3$4')
+    .replace(COMPOUND_ORDINAL_PATTERN, (text, tens: string, ones: string) =>
+      NAME_WORDS.has(tens)
+        ? `${Number(NAME_WORDS.get(tens)) + Number(NAME_WORDS.get(ones))}`
+        : text,
+    )
+    .replace(/\b(\d+)(?:ST|ND|RD|TH) (?:FLOOR|FLR|FL)\b/, 'FLOOR $1')
+    .replace(/(?<=\d)-(?=[A-Z]\b)/g, '')
     .replace(/(?<=\d )(BLOCK|BLK)( OF)?\b/, 'BLOCK')
-    .trim();
+    .trim()
+    .replace(TRAILING_ZIP_PATTERN, '');
 }
 
 function splitWords(text: string): string[] {
@@ -43,75 +75,77 @@ function normalizeWord(word: string): string {
   );
 }
 
-/** "5 St" is a street and "5 Main St" a house. */
-function hasHouseNumber([first = '', ...rest]: string[]): boolean {
-  const nameWords = rest.filter((word) => !STREET_TYPES.has(word));
-  return /^\d/.test(first) && (nameWords.length > 0 || rest.length > 1);
+function formatWords(words: string[]): string {
+  return words.map(normalizeWord).join(' ');
 }
 
 /** Returns how many of `words` name the street. What follows is an apartment or a city. */
 function countStreetWords(words: string[]): number {
-  const isType = (index: number): boolean => STREET_TYPES.has(words[index] ?? '');
+  const getWord = (index: number): string => words[index] ?? '';
   // The first word after a directional is a name even if it spells a type: "N St Marys Ave".
-  const nameIndex = DIRECTIONALS.has(words[0] ?? '') ? 1 : 0;
-  let lastIndex = words.findIndex((_word, index) => index > nameIndex && isType(index));
-  if (lastIndex < 0) return words.length;
+  const nameIndex = DIRECTIONALS.has(getWord(0)) ? 1 : 0;
+  let count = words.findIndex((word, index) => index > nameIndex && STREET_TYPES.has(word)) + 1;
+  if (count === 0) return words.length;
 
-  // A second "St" begins a city, as in "Main St St Louis".
-  while (isType(lastIndex + 1) && (words[lastIndex + 1] !== 'ST' || !words[lastIndex + 2])) {
-    lastIndex++;
-  }
-  const isNumberedRoute = NUMBERED_ROUTE_TYPES.has(words[lastIndex] ?? '');
-  if (isNumberedRoute && /^\d/.test(words[lastIndex + 1] ?? '')) lastIndex++;
-  if (DIRECTIONALS.has(words[lastIndex + 1] ?? '')) lastIndex++;
-  return lastIndex + 1;
+  // Followed by another word, these begin a city: "St Louis", "North Las Vegas".
+  const isCityStart = (index: number): boolean =>
+    /^(ST|NORTH|SOUTH|EAST|WEST)$/.test(getWord(index)) && /^[A-Z]{3}/.test(getWord(index + 1));
+  while (STREET_TYPES.has(getWord(count)) && !isCityStart(count)) count++;
+  const isRoute = NUMBERED_ROUTE_PATTERN.test(formatWords(words.slice(0, count)));
+  if (isRoute && /^\d/.test(getWord(count))) count++;
+  if (DIRECTIONALS.has(getWord(count)) && !isCityStart(count)) count++;
+  return count;
 }
 
 function formatStreet(words: string[]): string {
-  return words.slice(0, countStreetWords(words)).join(' ');
+  return formatWords(words.slice(0, countStreetWords(words)));
 }
 
-interface Location {
-  buildingKey: string;
-  apartmentIds: string[];
-  /** False for a bare name, such as a business or a city. */
-  isPrecise: boolean;
-}
+/** Returns null unless `words` has a house number. "5 St" is a street and "5 Main St" a house. */
+function parseHouse(words: string[]): Location | null {
+  const numberIndex = words.findIndex((word) => /^\d+([A-Z]|-\d+)?$/.test(word));
+  if (numberIndex < 0 || STREET_TYPES.has(words[numberIndex - 1] ?? '')) return null;
+  const [houseWord = '', ...streetWords] = words.slice(numberIndex);
+  const [firstWord = '', secondWord] = streetWords;
+  const isOrdinal =
+    STREET_TYPES.has(firstWord) && (!secondWord || /^[NS]?[EW]?$/.test(normalizeWord(secondWord)));
+  if (!firstWord || isOrdinal) return null;
 
-function parseHouse([houseWord = '', ...words]: string[]): Location {
   const [, houseNumber = houseWord, houseLetter = ''] = /^(\d+)([A-Z])$/.exec(houseWord) ?? [];
-  const nextWord = words[countStreetWords(words)] ?? '';
+  const nextWord = streetWords[countStreetWords(streetWords)] ?? '';
   return {
-    buildingKey: `${houseNumber} ${formatStreet(words)}`,
-    apartmentIds: [houseLetter, /\d|^[A-Z]$/.test(nextWord) ? nextWord : ''],
-    isPrecise: true,
+    buildingKey: `${normalizeWord(houseNumber)} ${formatStreet(streetWords)}`,
+    apartmentIds: [houseLetter, BARE_APARTMENT_PATTERN.test(nextWord) ? nextWord : ''],
+    score: streetWords.some((word) => STREET_TYPES.has(word)) ? 3 : 1,
   };
 }
 
 function parseLocation(segment: string): Location {
-  const parts = segment
+  if (UNKNOWN_PATTERN.test(splitWords(segment).join(' '))) {
+    return { buildingKey: '', apartmentIds: [], score: 0 };
+  }
+  const streets = segment
     .split(INTERSECTION_SEPARATOR)
-    .map((part) => splitWords(part).map(normalizeWord))
+    .map(splitWords)
     .filter((words) => words.length > 0);
-  const house = parts.find(hasHouseNumber);
-  // In "5th Ave N & Main St", the leading number is an ordinal.
-  const isOrdinal = parts.length > 1 && STREET_TYPES.has(house?.[1] ?? '');
-  if (house && !isOrdinal) return parseHouse(house);
-  const buildingKey = parts.map(formatStreet).sort().join(' & ');
-  return { buildingKey, apartmentIds: [], isPrecise: parts.length > 1 };
+  const house = streets.map(parseHouse).find((location) => location !== null);
+  const buildingKey = streets.map(formatStreet).sort().join(' & ');
+  return house ?? { buildingKey, apartmentIds: [], score: streets.length > 1 ? 2 : 0 };
+}
+
+function truncateKey(key: string): string {
+  return Array.from(key).slice(0, MAX_KEY_LENGTH).join('');
 }
 
 /** Equal keys mean the same location: "12 N Main St Apt 4" and "12 North Main Street #4". */
 export function parseAddress(address: string): AddressKeys {
-  const text = normalizeText(address).replace(TRAILING_ZIP_PATTERN, '');
-  const locations = text
+  const text = normalizeText(address);
+  const [location] = text
     .replace(APARTMENT_PATTERN, ',')
     .split(/[,;:()]| - /)
     .filter((segment) => splitWords(segment).length > 0)
-    .map((segment) =>
-      UNKNOWN_PATTERN.test(splitWords(segment).join(' ')) ? null : parseLocation(segment),
-    );
-  const location = locations.find((candidate) => candidate?.isPrecise) ?? locations[0];
+    .map(parseLocation)
+    .sort((left, right) => right.score - left.score);
   if (!location?.buildingKey) return { buildingKey: null, apartmentKey: null };
 
   const designatedIds = Array.from(text.matchAll(APARTMENT_PATTERN), ([, id = '']) => id);
@@ -119,5 +153,8 @@ export function parseAddress(address: string): AddressKeys {
     .map((id) => id.replace(/-|^0+(?=\d)/g, ''))
     .filter((id) => id !== '')
     .join(' ');
-  return { buildingKey: location.buildingKey, apartmentKey };
+  return {
+    buildingKey: truncateKey(location.buildingKey),
+    apartmentKey: truncateKey(apartmentKey),
+  };
 }

@@ -48,9 +48,6 @@ export const STREET_TYPES = indexSpellings([
   'XING CROSSING',
 ]);
 
-/** Types that a route number can follow, as in "County Road 12". */
-export const NUMBERED_ROUTE_TYPES: ReadonlySet<string> = new Set(['HWY', 'LOOP', 'RD', 'RTE']);
-
 export const NAME_WORDS = indexSpellings([
   'FT FORT',
   'JR JUNIOR',
@@ -75,5 +72,12 @@ export const NAME_WORDS = indexSpellings([
   '17 SEVENTEENTH',
   '18 EIGHTEENTH',
   '19 NINETEENTH',
-  '20 TWENTIETH',
+  '20 TWENTIETH TWENTY',
+  '30 THIRTIETH THIRTY',
+  '40 FORTIETH FORTY',
+  '50 FIFTIETH FIFTY',
+  '60 SIXTIETH SIXTY',
+  '70 SEVENTIETH SEVENTY',
+  '80 EIGHTIETH EIGHTY',
+  '90 NINETIETH NINETY',
 ]);

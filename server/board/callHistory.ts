@@ -100,9 +100,6 @@ function applyStatus(
   const isEchoOfFieldStatus = isRepeat && previousFact.assignedAt && fact.timerMinutes === null;
   if (isEchoOfFieldStatus) return;
   if (!isRepeat) state.timeline.push({ kind: status, at, unitId });
-
-  // With dispatch's clock behind, a field status can sort after a reopening that followed it.
-  if (fact.assignedAt && state.reopenedAt && fact.assignedAt < state.reopenedAt) return;
   state.statusFacts.set(unitId, fact);
 
   if (state.clearing) {
@@ -130,6 +127,11 @@ function findReportedUnit(state: ReplayState, fact: UnitFact): CallUnit | undefi
 
 function applyUnitFact(state: ReplayState, fact: UnitFact, timers: StatusTimers): void {
   const { kind, at, unitId } = fact;
+  // With dispatch's clock behind, a field fact can sort after a reopening that followed it.
+  if (fact.assignedAt && state.reopenedAt && fact.assignedAt < state.reopenedAt) {
+    if (kind !== 'delivered') state.timeline.push({ kind, at, unitId });
+    return;
+  }
   const reportedUnit = findReportedUnit(state, fact);
   switch (kind) {
     case 'dispatched':

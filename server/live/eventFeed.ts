@@ -11,6 +11,9 @@ import { getLinkLastHeardAt } from '../link/keys';
 
 /** Sockets flush and requests are served between batches. */
 const EVENT_BATCH_SIZE = 25;
+/** Past both limits, replaying a backlog would delay the next dispatch more than new snapshots do. */
+const MAX_BACKLOG_EVENT_COUNT = 500;
+const MAX_BACKLOG_MESSAGE_COUNT = 500_000;
 
 interface StoredEvent {
   revision: number;
@@ -20,7 +23,8 @@ interface StoredEvent {
 
 export interface EventListener {
   emitEvent(name: BoardEventName, payload: object): void;
-  /** Called when the next event cannot follow the last: it was pruned, or a backup was restored. */
+  getClientCount(): number;
+  /** Called when events are skipped: they were pruned or too many, or a backup was restored. */
   resetClients(): void;
 }
 
@@ -48,6 +52,12 @@ function readEventBatch(
     .executeTakeFirstOrThrow();
 }
 
+function isBacklogTooLarge(eventCount: number, clientCount: number): boolean {
+  return (
+    eventCount > MAX_BACKLOG_EVENT_COUNT && eventCount * clientCount > MAX_BACKLOG_MESSAGE_COUNT
+  );
+}
+
 export async function openEventFeed(
   { database, clock }: ServerContext,
   listener: EventListener,
@@ -62,7 +72,9 @@ export async function openEventFeed(
       // A later run overtook this one while it was stalled.
       if (emittedRevision !== afterRevision) continue;
 
-      if (revision !== afterRevision && events[0]?.revision !== afterRevision + 1) {
+      const backlogCount = revision - afterRevision;
+      const hasGap = backlogCount !== 0 && events[0]?.revision !== afterRevision + 1;
+      if (hasGap || isBacklogTooLarge(backlogCount, listener.getClientCount())) {
         emittedRevision = revision;
         listener.resetClients();
         return;

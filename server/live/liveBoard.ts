@@ -30,8 +30,10 @@ export async function startLiveBoard(
     allowRequest: (_request, callback) => callback(null, !isClosed),
   });
   const { broadcastEvent, dropConnections } = createBroadcaster(io);
+  const getSocketCount = (): number => io.sockets.sockets.size;
   const feed = await openEventFeed(context, {
     emitEvent: broadcastEvent,
+    getClientCount: getSocketCount,
     resetClients: dropConnections,
   });
   const checkSessions = coalesceRuns(() => checkSocketSessions(context, io));
@@ -65,7 +67,7 @@ export async function startLiveBoard(
   }, HEARTBEAT_INTERVAL_MS).unref();
 
   return {
-    getSocketCount: () => io.sockets.sockets.size,
+    getSocketCount,
     close() {
       isClosed = true;
       clearInterval(interval);
