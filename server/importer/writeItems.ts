@@ -7,6 +7,9 @@ import type { Database, Transaction } from '../database/schema';
 import { applyLinkChanges } from '../link/applyLinkChanges';
 import { KIND_DEFINITIONS, type ImportItem, type LinkImportKind } from './importKinds';
 
+/** These describe a message, not stored state, so leaving one out clears nothing. */
+const EVENT_FIELDS = ['updatedAt', 'inService'];
+
 interface WriteOptions {
   kind: ImportKind;
   now: Date;
@@ -22,7 +25,7 @@ async function addStoredValues(
 ): Promise<ImportItem[]> {
   const { schema, keyField } = KIND_DEFINITIONS[kind];
   const absentFields = Object.keys(schema.shape).filter(
-    (field) => field !== 'updatedAt' && items[0]?.[field] === undefined,
+    (field) => !EVENT_FIELDS.includes(field) && items[0]?.[field] === undefined,
   );
   if (absentFields.length === 0) return items;
 
@@ -86,5 +89,7 @@ export async function writeItems(
 /** Without this, searches are planned for the table's old size until autovacuum reaches it. */
 export async function analyzeTables(database: Database, kind: ImportKind): Promise<void> {
   const tableNames = kind === 'persons' ? [kind, 'alternateNames', 'nameSignatures'] : [kind];
-  await sql`analyze (skip_locked) ${sql.join(tableNames.map((name) => sql.table(name)))}`.execute(database);
+  await sql`analyze (skip_locked) ${sql.join(tableNames.map((name) => sql.table(name)))}`.execute(
+    database,
+  );
 }

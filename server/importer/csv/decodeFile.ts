@@ -7,11 +7,18 @@ import { ImportError } from '../importError';
 /** Small, because a server node also serves dispatches between the chunks of an import. */
 const CHUNK_BYTES = 16 * 1024;
 
-const SUPPORTED_ENCODINGS = ['utf-8', 'utf-16', 'cp1252'] as const;
+/** The detector's name for each supported encoding, and the decoder's. */
+const SUPPORTED_ENCODINGS: Record<string, Encoding> = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16',
+  cp1252: 'cp1252',
+};
 /** Detected only to be refused by name, since their bytes are also valid Windows-1252. */
 const REFUSED_ENCODINGS = ['cp1251', 'cp932', 'cp949', 'gb18030', 'utf-32'];
 
-export type Encoding = (typeof SUPPORTED_ENCODINGS)[number];
+export type Encoding = 'utf-8' | 'utf-16' | 'cp1252';
 
 export interface TextChunk {
   text: string;
@@ -20,7 +27,7 @@ export interface TextChunk {
 
 export async function detectEncoding(path: string): Promise<Encoding> {
   const detector = new chardet.UniversalDetector({
-    includeEncodings: [...SUPPORTED_ENCODINGS, ...REFUSED_ENCODINGS],
+    includeEncodings: [...Object.keys(SUPPORTED_ENCODINGS), ...REFUSED_ENCODINGS],
     compatNames: false,
   });
   // The detector's sample is bounded, and a large export's first accent may lie far beyond it.
@@ -31,7 +38,7 @@ export async function detectEncoding(path: string): Promise<Encoding> {
     isFirstChunk = false;
   }
   const { encoding, mimeType } = detector.close();
-  const supportedEncoding = SUPPORTED_ENCODINGS.find((name) => name === encoding);
+  const supportedEncoding = encoding && SUPPORTED_ENCODINGS[encoding];
   if (supportedEncoding) return supportedEncoding;
   const cause = encoding
     ? `The file appears to use the ${encoding} encoding, which is not supported.`

@@ -51,7 +51,7 @@ async function readSampleRows(source: CsvSource): Promise<CsvRow[]> {
     }
   } catch (error) {
     // A wrong delimiter breaks quoting. With the right one, the full check meets the error again.
-    if (!(error instanceof ImportError) || error.code === 'invalid_encoding') throw error;
+    if (!(error instanceof ImportError)) throw error;
   }
   return sampleRows.slice(0, SAMPLE_ROW_COUNT);
 }
