@@ -124,6 +124,6 @@ create table involvements (
   role text not null,
   updated_at timestamptz not null
 );
-create index involvements_from on involvements (from_id, from_type);
-create index involvements_to on involvements (to_id, to_type);
+create index involvements_from on involvements (from_id, from_type) include (to_id, to_type);
+create index involvements_to on involvements (to_id, to_type) include (from_id, from_type);
 `;

@@ -3,7 +3,7 @@ import { toSearchKey } from '@watchlamp/contract/searchKey';
 import { sql, type RawBuilder } from 'kysely';
 import { getAgencySettings } from '../../agency/queries';
 import type { Database } from '../../database/schema';
-import { listFieldTiers, matchKey, type Condition, type SearchTier } from './conditions';
+import { listFieldTiers, matchKey, sortTiers, type Condition, type SearchTier } from './conditions';
 
 /** Both ends are whole days in the agency's time zone. */
 async function matchDateRange(database: Database, { from, to }: SearchQuery): Promise<Condition> {
@@ -16,12 +16,12 @@ async function matchDateRange(database: Database, { from, to }: SearchQuery): Pr
 }
 
 /** A newer incident is a better match. */
-function selectNewestFirst(incidents: RawBuilder<unknown>, range: Condition): RawBuilder<unknown> {
-  return sql`
-    select id, -date_part('epoch', occurred_at) as distance
-    from ${incidents} as incident where ${range} order by occurred_at desc
-  `;
-}
+const CANDIDATE_COLUMNS = sql`id, -date_part('epoch', occurred_at) as distance`;
+
+const NUMBERED_SOURCES = [
+  sql`incidents as numbered`,
+  sql`reports as numbered join incidents on id = incident_id`,
+];
 
 export async function* generateIncidentTiers(
   database: Database,
@@ -30,22 +30,24 @@ export async function* generateIncidentTiers(
   const range = await matchDateRange(database, query);
   const numberKey = toSearchKey(query.number);
   if (!numberKey) {
-    yield { match: 'exact', candidates: selectNewestFirst(sql`incidents`, range) };
+    const candidates = sql`
+      select ${CANDIDATE_COLUMNS} from incidents where ${range} order by occurred_at desc
+    `;
+    yield { match: 'exact', candidates };
     return;
   }
 
-  const tiers = listFieldTiers(matchKey(sql`numbered.number_key`, numberKey), (condition) => {
-    const byOwnNumber = sql`(select * from incidents as numbered where ${condition})`;
-    const byReportNumber = sql`(
-      select * from incidents
-      where id in (select incident_id from reports as numbered where ${condition})
-    )`;
-    return sql`
-      (${selectNewestFirst(byOwnNumber, range)})
-      union all
-      (${selectNewestFirst(byReportNumber, range)})
-    `;
-  });
+  const fields = matchKey(sql`numbered.number_key`, numberKey);
+  // The highest numbers are read first: ordering a broad prefix by time would read all its rows.
+  const tiers = NUMBERED_SOURCES.flatMap((source) =>
+    listFieldTiers(
+      fields,
+      (condition) => sql`
+        select ${CANDIDATE_COLUMNS} from ${source}
+        where ${condition} and ${range} order by numbered.number_key desc
+      `,
+    ),
+  );
   const isFullNumberOnly = numberKey.length < MIN_SEARCH_TERM_LENGTH;
-  yield* tiers.filter((tier) => tier.match === 'exact' || !isFullNumberOnly);
+  yield* sortTiers(tiers).filter((tier) => tier.match === 'exact' || !isFullNumberOnly);
 }

@@ -76,6 +76,15 @@ async function collectCandidates(
     return rows.length === limit;
   }
 
+  /** The limit must not hide a warrant while an equally good match without one is shown. */
+  async function readCutOffWarrants(tier: SearchTier, limit: number): Promise<void> {
+    const distances = [...candidates.values()]
+      .filter((candidate) => candidate.tierIndex === tierIndex)
+      .map((candidate) => candidate.distance);
+    const hasWarrant = buildWarrantCondition(query.type, sql.ref('candidate.id'), now);
+    await readTier(tier, sql`distance <= ${Math.max(...distances)} and ${hasWarrant}`, limit);
+  }
+
   for await (const tier of getTiers(database, query)) {
     if (tier.isFallback && candidates.size > 0) break;
     const limit = MAX_SEARCH_RESULT_COUNT + 1 - candidates.size;
@@ -83,15 +92,8 @@ async function collectCandidates(
     let hasMoreRows = true;
     while (hasMoreRows && !isOverLimit()) hasMoreRows = await readTier(tier, sql`true`, limit);
     if (isOverLimit()) {
-      // The limit cut this tier short, and must not hide a warrant among equally good matches.
-      // Incidents are ordered by time, so those that were cut are worse matches.
-      if (query.type !== 'incident') {
-        await readTier(
-          tier,
-          buildWarrantCondition(query.type, sql.ref('candidate.id'), now),
-          limit,
-        );
-      }
+      // Incidents are ordered by time, so none that was cut off is an equally good match.
+      if (query.type !== 'incident') await readCutOffWarrants(tier, limit);
       break;
     }
     tierIndex++;
