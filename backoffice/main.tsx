@@ -10,6 +10,7 @@ import { Notifications } from '@mantine/notifications';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from './App';
+import { createRouter } from './router';
 import { resolveCssVariables, theme } from './styles/theme';
 
 createRoot(document.getElementById('root') as HTMLElement).render(
@@ -20,7 +21,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       defaultColorScheme="auto"
     >
       <Notifications position="bottom-center" />
-      <App />
+      <App router={createRouter()} />
     </MantineProvider>
   </StrictMode>,
 );

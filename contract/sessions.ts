@@ -30,3 +30,9 @@ export const activityRequestSchema = z.object({
 /** Also the error code of the 401 reply, and the message of a socket's `connect_error`. */
 export const sessionEndReasonSchema = z.enum(['session_expired', 'session_idle', 'session_ended']);
 export type SessionEndReason = z.infer<typeof sessionEndReasonSchema>;
+
+export const SESSION_END_MESSAGES: Record<SessionEndReason, string> = {
+  session_expired: 'Your session reached its 12-hour limit. Sign in again.',
+  session_idle: 'Your session ended after 30 minutes without activity. Sign in again.',
+  session_ended: 'Your session has ended. Sign in again.',
+};

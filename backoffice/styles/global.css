@@ -28,3 +28,18 @@ body {
 .mantine-Paper-root {
   border-color: var(--app-border-color);
 }
+
+.mantine-NavLink-root {
+  min-height: 44px;
+  border-radius: var(--mantine-radius-md);
+  font-weight: 500;
+}
+
+.mantine-NavLink-root .mantine-NavLink-description {
+  font-weight: 400;
+  opacity: 1;
+}
+
+.mantine-Text-root {
+  overflow-wrap: anywhere;
+}

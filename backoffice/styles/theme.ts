@@ -56,6 +56,7 @@ export const theme = createTheme({
     Drawer: {
       defaultProps: {
         position: 'right',
+        size: 520,
         padding: 'lg',
         closeButtonProps: { 'aria-label': 'Close', size: 'lg' },
       },

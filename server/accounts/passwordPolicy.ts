@@ -1,5 +1,6 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 import { RequestError } from '../http/requestError';
+import { hashPassword } from './passwords';
 
 const SEQUENCES = ['01234567890123456789', '98765432109876543210', 'abcdefghijklmnopqrstuvwxyz'];
 
@@ -17,8 +18,17 @@ function findWeakness(password: string, userId: string): string | null {
   return null;
 }
 
-/** Length is checked by `newPasswordSchema`, which the forms share. */
-export function assertPasswordAllowed(password: string, userId: string): void {
+/** Refuses a common password. Length is checked by `newPasswordSchema`, which the forms share. */
+export async function hashNewPassword(password: string, userId: string): Promise<string> {
   const weakness = findWeakness(password, userId);
   if (weakness) throw new RequestError(400, 'weak_password', `${weakness} Choose another.`);
+  return hashPassword(password);
+}
+
+export function createUnchangedPasswordError(): RequestError {
+  return new RequestError(
+    400,
+    'weak_password',
+    'The new password must differ from the current one.',
+  );
 }

@@ -1,4 +1,5 @@
 import {
+  SESSION_END_MESSAGES,
   SESSION_IDLE_TIMEOUT_MS,
   SESSION_LIFETIME_MS,
   type SessionEndReason,
@@ -23,17 +24,11 @@ export interface SessionState extends Session {
   endReason: SessionEndReason | null;
 }
 
-const END_MESSAGES: Record<SessionEndReason, string> = {
-  session_expired: 'Your session reached its 12-hour limit. Sign in again.',
-  session_idle: 'Your session ended after 30 minutes without activity. Sign in again.',
-  session_ended: 'Your session has ended. Sign in again.',
-};
-
 function createSessionError(reason: SessionEndReason): RequestError {
-  return new RequestError(401, reason, END_MESSAGES[reason]);
+  return new RequestError(401, reason, SESSION_END_MESSAGES[reason]);
 }
 
-function findEndReason(
+export function findEndReason(
   session: { endedAt: string | null; expiresAt: string; lastActiveAt: string },
   now: Date,
 ): SessionEndReason | null {

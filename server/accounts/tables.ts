@@ -50,7 +50,7 @@ export interface AccountTables {
     useNoticeAcknowledged: boolean;
     expiresAt: string;
   };
-  passwordCodes: { userId: string; codeHash: string; createdAt: string; expiresAt: string };
+  passwordCodes: { userId: string; codeHash: string; expiresAt: string };
 }
 
 export type UserRow = Selectable<AccountTables['users']>;

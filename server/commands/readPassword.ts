@@ -2,8 +2,7 @@ import { createInterface } from 'node:readline';
 import promptPassword from '@inquirer/password';
 import { newPasswordSchema } from '@watchlamp/contract/passwords';
 import { z } from 'zod';
-import { assertPasswordAllowed } from '../accounts/passwordPolicy';
-import { hashPassword } from '../accounts/passwords';
+import { hashNewPassword } from '../accounts/passwordPolicy';
 
 async function readFirstInputLine(): Promise<string> {
   for await (const line of createInterface({ input: process.stdin })) {
@@ -24,6 +23,5 @@ async function promptForPassword(): Promise<string> {
 export async function readAndHashPassword(userId: string): Promise<string> {
   const input = process.stdin.isTTY ? await promptForPassword() : await readFirstInputLine();
   const { password } = z.object({ password: newPasswordSchema }).parse({ password: input });
-  assertPasswordAllowed(password, userId);
-  return hashPassword(password);
+  return hashNewPassword(password, userId);
 }

@@ -7,10 +7,10 @@ export function showSuccessToast(message: string): void {
   notifications.show({ message, icon: <Check size={ICON_SIZE.medium} /> });
 }
 
-export function showErrorToast(error: unknown): void {
+export function showErrorToast(error: unknown, title = 'That did not work'): void {
   notifications.show({
     color: 'red',
-    title: 'That did not work',
+    title,
     message: getErrorMessage(error),
     icon: <CircleAlert size={ICON_SIZE.medium} />,
     autoClose: false,

@@ -1,4 +1,7 @@
 export const ACCOUNTS_SQL = `
+create function normalize_user_text(value text) returns text language sql immutable
+  return lower(regexp_replace(normalize(value, nfkd), '[\\u0300-\\u036f\\u2019''-]', '', 'g'));
+
 create table users (
   id text primary key,
   display_name text not null,
@@ -17,8 +20,14 @@ create table users (
   locked_at timestamptz,
   last_sign_in_at timestamptz,
   disabled_at timestamptz,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  search_text text not null generated always as (
+    normalize_user_text(
+      id || ' ' || display_name || ' ' || coalesce(unit_id, '') || ' ' || coalesce(email, '')
+    )
+  ) stored
 );
+create index users_by_name on users (lower(display_name), id);
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
@@ -46,7 +55,6 @@ create index sign_in_challenges_by_user on sign_in_challenges (user_id);
 create table password_codes (
   user_id text not null references users,
   code_hash text not null,
-  created_at timestamptz not null,
   expires_at timestamptz not null,
   primary key (user_id, code_hash)
 );

@@ -1,0 +1,40 @@
+import { expect } from 'vitest';
+import { buildCall } from '../../support/linkItems';
+import { test } from './administratorTest';
+
+test('a new key works until it is revoked', async ({ server, administrator }) => {
+  const { id, key } = (await administrator.post('/admin/api/link/keys', { name: 'CAD' })).body;
+  expect((await server.createClient(key).post('/link/changes', {})).status).toBe(200);
+
+  await administrator.post(`/admin/api/link/keys/${id}/revoke`);
+
+  expect((await server.createClient(key).post('/link/changes', {})).status).toBe(401);
+});
+
+test('the key list holds neither a key nor its hash', async ({ administrator }) => {
+  const { keys } = (await administrator.get('/admin/api/link')).body;
+
+  expect(Object.keys(keys[0])).toEqual(['id', 'name', 'createdAt', 'lastUsedAt', 'revokedAt']);
+});
+
+test('the link is disconnected after 60 seconds of silence', async ({ server, administrator }) => {
+  expect((await administrator.get('/admin/api/link')).body.isConnected).toBe(true);
+
+  server.clock.advanceMinutes(1);
+
+  expect((await administrator.get('/admin/api/link')).body.isConnected).toBe(false);
+});
+
+test('a refused link request is listed with its cause', async ({ server, administrator }) => {
+  await server
+    .createClient(server.linkKey)
+    .post('/link/changes', { calls: [buildCall('c1', { priority: 9 })] });
+
+  expect((await administrator.get('/admin/api/link')).body.refusals).toMatchObject([
+    {
+      keyName: 'test',
+      route: 'POST /link/changes',
+      message: expect.stringContaining('calls[0].priority'),
+    },
+  ]);
+});
