@@ -7,7 +7,7 @@ export const theme = createTheme({
   headings: { fontWeight: '600' },
   primaryColor: 'green',
   primaryShade: 7,
-  black: '#111827',
+  black: '#17211B',
   colors: {
     green: [
       '#EEF8F0',
@@ -53,6 +53,7 @@ export const theme = createTheme({
       },
     },
     Button: { defaultProps: { fw: 600 } },
+    Checkbox: { defaultProps: { radius: 5 } },
     Drawer: {
       defaultProps: {
         position: 'right',
@@ -82,15 +83,14 @@ export const theme = createTheme({
 /** Mantine's default dimmed, placeholder, error and tinted text colors are below WCAG AA contrast. */
 export const resolveCssVariables: CSSVariablesResolver = () => ({
   variables: {
-    '--app-header-gradient': 'linear-gradient(135deg, #2A6E3F, #2D8033)',
-    '--app-header-button': 'rgb(0 0 0 / 18%)',
     '--app-brand-font': '"Playfair Display", serif',
   },
   light: {
-    '--app-page-background': '#F4F6F5',
+    '--app-header-gradient': 'linear-gradient(135deg, #2A6E3F, #2C7F33)',
+    '--app-page-background': '#F4F7F5',
     '--app-border-color': '#E5E7EB',
-    '--mantine-color-dimmed': '#59626F',
-    '--mantine-color-placeholder': '#656E7B',
+    '--mantine-color-dimmed': '#56615A',
+    '--mantine-color-placeholder': '#636E67',
     '--mantine-color-error': '#B42318',
     '--mantine-color-red-filled': '#B42318',
     '--mantine-color-red-filled-hover': '#912018',
@@ -98,16 +98,27 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
     '--mantine-color-yellow-light-color': '#7A4A00',
   },
   dark: {
-    '--app-page-background': '#0F1511',
+    '--app-header-gradient': 'linear-gradient(135deg, #14381F, #1C5224)',
+    '--app-page-background': '#0C120F',
     '--app-border-color': '#2B352E',
     '--mantine-color-dimmed': '#A3AEA6',
     '--mantine-color-placeholder': '#9AA59D',
     '--mantine-color-error': '#FF9C92',
     '--mantine-color-red-filled': '#B42318',
     '--mantine-color-red-filled-hover': '#912018',
+    '--mantine-color-red-light': '#3D1B18',
+    '--mantine-color-red-light-color': '#FFB4AC',
+    '--mantine-color-yellow-light': '#3A2C0E',
+    '--mantine-color-yellow-light-color': '#FFD37A',
     '--mantine-color-green-light': '#1C3825',
     '--mantine-color-green-light-hover': '#23452E',
     '--mantine-color-green-light-color': '#B9E0C2',
     '--mantine-color-gray-light': '#2B352E',
   },
+});
+
+const FILLED_INPUT = { defaultProps: { variant: 'filled', size: 'md', labelProps: { fz: 'sm' } } };
+
+export const signInTheme = createTheme({
+  components: { TextInput: FILLED_INPUT, PasswordInput: FILLED_INPUT },
 });

@@ -16,8 +16,9 @@ export const userUpdateSchema = z
 
 export const temporaryPasswordSchema = z.object({ temporaryPassword: newPasswordSchema });
 
-export const newUserSchema = userSettingsSchema.extend({
+export const newUserSchema = z.object({
   id: userIdSchema.refine((id) => !/^\.+$/.test(id), 'Must not consist of dots alone'),
+  ...userSettingsSchema.shape,
   temporaryPassword: newPasswordSchema.optional(),
 });
 export type NewUserRequest = z.infer<typeof newUserSchema>;

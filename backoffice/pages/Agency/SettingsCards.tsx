@@ -1,4 +1,5 @@
 import { NumberInput, Select, SimpleGrid, Stack, Switch, Textarea, TextInput } from '@mantine/core';
+import { MAX_TIMER_MINUTES } from '@watchlamp/contract/timers';
 import type { ReactNode } from 'react';
 import { useAgency } from '../../api/agency';
 import { SectionCard } from '../../components/ui/SectionCard';
@@ -69,6 +70,7 @@ export function TimersCard(): ReactNode {
             allowNegative={false}
             hideControls
             {...form.getInputProps(`statusTimers.${status}`)}
+            error={form.errors[`statusTimers.${status}`] && `Enter 0 to ${MAX_TIMER_MINUTES}`}
           />
         ))}
       </SimpleGrid>

@@ -1,11 +1,12 @@
 import { Affix, Button, Group, Paper, Stack, Text } from '@mantine/core';
-import { schemaResolver, type FormErrors } from '@mantine/form';
+import { schemaResolver } from '@mantine/form';
 import { useDidUpdate } from '@mantine/hooks';
 import { agencySettingsSchema, type AgencyUpdate } from '@watchlamp/contract/administration/agency';
 import { compareReleases } from '@watchlamp/contract/release';
 import type { ReactNode } from 'react';
 import { useAgency, useUpdateAgency } from '../../api/agency';
 import { confirmAction } from '../../components/ui/confirmAction';
+import { focusFirstError } from '../../components/ui/focusFirstError';
 import { pickEditedFields } from '../../components/ui/pickEditedFields';
 import { showErrorToast, showSuccessToast } from '../../components/ui/toasts';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
@@ -46,26 +47,24 @@ export function SettingsForm(): ReactNode {
     });
   }
 
-  function focusFirstError(errors: FormErrors): void {
-    const [path] = Object.keys(errors);
-    if (path) form.getInputNode(path)?.focus();
-  }
-
-  const submitForm = form.onSubmit((values) => {
-    if (!form.isDirty()) return;
-    const changes = pickEditedFields(form, convertToSettings(values));
-    const { minimumRelease } = changes;
-    if (minimumRelease && agency.release && compareReleases(agency.release, minimumRelease) < 0) {
-      const confirmation = {
-        title: 'Stop every officer from signing in?',
-        consequence: `The agency’s system is on release ${agency.release}. With a minimum of ${minimumRelease}, nobody can sign in to the app until it is upgraded.`,
-        confirmLabel: 'Save anyway',
-      };
-      confirmAction(confirmation, () => saveChanges(changes));
-    } else {
-      saveChanges(changes);
-    }
-  }, focusFirstError);
+  const submitForm = form.onSubmit(
+    (values) => {
+      if (!form.isDirty()) return;
+      const changes = pickEditedFields(form, convertToSettings(values));
+      const { minimumRelease } = changes;
+      if (minimumRelease && agency.release && compareReleases(agency.release, minimumRelease) < 0) {
+        const confirmation = {
+          title: 'Stop every officer from signing in?',
+          consequence: `The agency’s system is on release ${agency.release}. With a minimum of ${minimumRelease}, nobody can sign in to the app until it is upgraded.`,
+          confirmLabel: 'Save anyway',
+        };
+        confirmAction(confirmation, () => saveChanges(changes));
+      } else {
+        saveChanges(changes);
+      }
+    },
+    (errors) => focusFirstError(form, errors),
+  );
 
   return (
     <AgencyFormProvider form={form}>
@@ -77,7 +76,7 @@ export function SettingsForm(): ReactNode {
         </Stack>
         {form.isDirty() && (
           <Affix position={{ bottom: 16, right: 16 }} withinPortal={false} zIndex={50} ml="md">
-            <Paper shadow="lg" radius="lg" p="sm" withBorder>
+            <Paper shadow="xl" radius="lg" p="sm" bd="1px solid green.5">
               <Group gap="xs">
                 <Text size="sm" fw={500} px="xs" visibleFrom="xs">
                   Unsaved changes

@@ -1,5 +1,23 @@
 import type { AuditRow } from '@watchlamp/contract/administration/audit';
 
+/** Replaces a stored field and value with plain words. The export keeps the stored form. */
+const DETAIL_PHRASES: Record<string, string[]> = {
+  'kind=administrator': ['Back office'],
+  'kind=officer': ['App'],
+  'reason=disabled': ['Account disabled'],
+  'reason=locked': ['Account locked'],
+  'reason=mobile_not_enabled': ['No mobile access'],
+  'reason=not_administrator': ['Not an administrator'],
+  'reason=server_not_supported': ['Release or license not supported'],
+  'reason=unknown_user': ['Unknown user ID'],
+  'reason=wrong_code': ['Wrong code'],
+  'reason=wrong_password': ['Wrong password'],
+  'secondFactor=recoveryCode': ['Recovery code'],
+  'secondFactor=totp': ['Authenticator code'],
+  'useNoticeAcknowledged=false': [],
+  'useNoticeAcknowledged=true': ['Use notice acknowledged'],
+};
+
 /** Turns `resultCount` into "Result count". */
 export function formatFieldName(name: string): string {
   const words = name
@@ -20,11 +38,15 @@ function formatValue(value: unknown): string {
 }
 
 export function listDetailLines(detail: object): string[] {
+  if ('message' in detail && 'route' in detail) return [detail.message, detail.route].map(String);
   return Object.entries(detail).flatMap(([name, value]: [string, unknown]) => {
     if (value === null || (Array.isArray(value) && value.length === 0)) return [];
     if (name === 'changes' && Array.isArray(value)) return value.map(formatValue);
     if (name === 'query' && typeof value === 'object') return listDetailLines(value);
-    return `${formatFieldName(name)}: ${formatValue(value)}`;
+    return (
+      DETAIL_PHRASES[`${name}=${String(value)}`] ??
+      `${formatFieldName(name)}: ${formatValue(value)}`
+    );
   });
 }
 

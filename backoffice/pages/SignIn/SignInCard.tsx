@@ -1,7 +1,8 @@
-import { Center, Paper, Stack, Text, Title } from '@mantine/core';
+import { Center, MantineThemeProvider, Paper, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import emblemUrl from '../../assets/emblem.svg';
+import { signInTheme } from '../../styles/theme';
 
 export function SignInCard({ title, children }: { title: string; children: ReactNode }): ReactNode {
   useDocumentTitle(`${title} · Watchlamp`);
@@ -13,11 +14,13 @@ export function SignInCard({ title, children }: { title: string; children: React
           <Text ff="var(--app-brand-font)" fz={32} fw={600}>
             Watchlamp
           </Text>
-          <Title order={1} fz="md" fw={500} c="dimmed" ta="center">
+          <Title order={1} fz="md" mt="xs" ta="center">
             {title}
           </Title>
         </Stack>
-        <Stack>{children}</Stack>
+        <MantineThemeProvider theme={signInTheme}>
+          <Stack>{children}</Stack>
+        </MantineThemeProvider>
       </Paper>
     </Center>
   );

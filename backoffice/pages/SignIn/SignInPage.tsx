@@ -53,6 +53,10 @@ export function SignInPage({ endMessage, onSignedIn }: SignInPageProps): ReactNo
     });
   }
 
+  // Recovery codes are shown only once, so a stray click must not leave them.
+  const canGoBack =
+    view.name === 'challenge' ? view.step.name !== 'recoveryCodes' : view.name !== 'credentials';
+
   return (
     <SignInCard
       title={
@@ -76,7 +80,7 @@ export function SignInPage({ endMessage, onSignedIn }: SignInPageProps): ReactNo
       {view.name === 'redeemCode' && (
         <RedeemCodeForm onDone={(notice) => showView({ name: 'credentials', notice })} />
       )}
-      {view.name === 'credentials' ? (
+      {view.name === 'credentials' && (
         <Group justify="center" gap={0}>
           <Button variant="subtle" onClick={() => showView({ name: 'requestCode' })}>
             Forgot password
@@ -85,7 +89,8 @@ export function SignInPage({ endMessage, onSignedIn }: SignInPageProps): ReactNo
             I have a code
           </Button>
         </Group>
-      ) : (
+      )}
+      {canGoBack && (
         <Button variant="subtle" onClick={() => showView({ name: 'credentials' })}>
           Back to sign in
         </Button>

@@ -4,6 +4,7 @@ import { newUserSchema, type NewUserRequest } from '@watchlamp/contract/administ
 import { useState, type ReactNode } from 'react';
 import { useAgency } from '../../api/agency';
 import { useAddUser, useUserAction } from '../../api/users';
+import { focusFirstError } from '../../components/ui/focusFirstError';
 import { SubmitForm } from '../../components/ui/SubmitForm';
 import { showErrorToast, showSuccessToast } from '../../components/ui/toasts';
 import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
@@ -59,8 +60,10 @@ export function AddUserForm({ onAdded }: { onAdded: () => void }): ReactNode {
     onAdded();
   }
 
-  const submitForm = form.onSubmit((values) =>
-    request.mutate(buildRequest(values), { onSuccess: (_reply, user) => handleAdded(user) }),
+  const submitForm = form.onSubmit(
+    (values) =>
+      request.mutate(buildRequest(values), { onSuccess: (_reply, user) => handleAdded(user) }),
+    (errors) => focusFirstError(form, errors),
   );
 
   return (

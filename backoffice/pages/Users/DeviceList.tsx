@@ -32,7 +32,11 @@ function DeviceRow({ session }: { session: DeviceSession }): ReactNode {
 
   function confirmEnd(): void {
     confirmAction(
-      { title: `End the session on ${name}?`, consequence, confirmLabel: 'End it now' },
+      {
+        title: `End the session on ${session.deviceName || 'this device'}?`,
+        consequence,
+        confirmLabel: 'End it now',
+      },
       () => {
         request.mutateAsync().then(() => showSuccessToast('Session ended'), showErrorToast);
       },

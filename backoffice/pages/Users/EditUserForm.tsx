@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useUpdateUser } from '../../api/users';
 import { confirmAction } from '../../components/ui/confirmAction';
+import { focusFirstError } from '../../components/ui/focusFirstError';
 import { pickEditedFields } from '../../components/ui/pickEditedFields';
 import { SubmitForm } from '../../components/ui/SubmitForm';
 import { showSuccessToast } from '../../components/ui/toasts';
@@ -39,21 +40,24 @@ export function EditUserForm({
     });
   }
 
-  const submitForm = form.onSubmit((values) => {
-    const changes = pickEditedFields(form, convertToSettings(values));
-    if (Object.keys(changes).length === 0) {
-      onSaved();
-    } else if (changes.mobileEnabled === false || changes.isAdministrator === false) {
-      const confirmation = {
-        title: `Remove access from ${user.displayName}?`,
-        consequence: 'Their open sessions that rely on it end at once, even during a shift.',
-        confirmLabel: 'Remove access',
-      };
-      confirmAction(confirmation, () => saveChanges(changes));
-    } else {
-      saveChanges(changes);
-    }
-  });
+  const submitForm = form.onSubmit(
+    (values) => {
+      const changes = pickEditedFields(form, convertToSettings(values));
+      if (Object.keys(changes).length === 0) {
+        onSaved();
+      } else if (changes.mobileEnabled === false || changes.isAdministrator === false) {
+        const confirmation = {
+          title: `Remove access from ${user.displayName}?`,
+          consequence: 'Their open sessions that rely on it end at once, even during a shift.',
+          confirmLabel: 'Remove access',
+        };
+        confirmAction(confirmation, () => saveChanges(changes));
+      } else {
+        saveChanges(changes);
+      }
+    },
+    (errors) => focusFirstError(form, errors),
+  );
 
   return (
     <UserFormProvider form={form}>

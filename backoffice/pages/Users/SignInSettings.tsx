@@ -16,7 +16,9 @@ interface UserProps {
 
 function describePassword({ hasPassword, mustChangePassword }: ManagedUser): string {
   if (!hasPassword) return 'None yet, so they cannot sign in.';
-  return mustChangePassword ? 'Temporary. They must change it at first use.' : 'Set.';
+  return mustChangePassword
+    ? 'Temporary. They must change it at first use.'
+    : 'They have their own password.';
 }
 
 function PasswordRow({ user }: UserProps): ReactNode {

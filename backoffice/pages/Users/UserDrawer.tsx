@@ -1,9 +1,10 @@
-import { Alert, Anchor, Drawer, Group, Tabs, Text } from '@mantine/core';
+import { Alert, Anchor, Group, Tabs, Text } from '@mantine/core';
 import { Lock } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { createSearchParams, Link } from 'react-router';
 import { useUserDetail } from '../../api/users';
 import { QueryContent } from '../../components/ui/QueryContent';
+import { SideDrawer } from '../../components/ui/SideDrawer';
 import { useTimeFormatter } from '../../components/ui/useTimeFormatter';
 import { ICON_SIZE } from '../../styles/theme';
 import { DeviceList } from './DeviceList';
@@ -23,7 +24,7 @@ export function UserDrawer({
   const formatTime = useTimeFormatter();
 
   return (
-    <Drawer opened onClose={onClose} title={detailQuery.data?.user.displayName ?? userId}>
+    <SideDrawer onClose={onClose} title={detailQuery.data?.user.displayName ?? userId}>
       <QueryContent query={detailQuery}>
         {({ user, sessions }) => (
           <>
@@ -78,6 +79,6 @@ export function UserDrawer({
           </>
         )}
       </QueryContent>
-    </Drawer>
+    </SideDrawer>
   );
 }

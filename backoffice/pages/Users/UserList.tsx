@@ -59,7 +59,8 @@ export function UserList(): ReactNode {
                 checked={filter.group === group}
                 onChange={() => updateFilter({ group, page: 1 })}
               >
-                {GROUP_LABELS[group]} {counts?.[group].toLocaleString('en-US')}
+                {GROUP_LABELS[group]}
+                {counts && ` · ${counts[group].toLocaleString('en-US')}`}
               </Chip>
             ))}
           </Group>

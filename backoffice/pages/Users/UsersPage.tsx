@@ -1,8 +1,9 @@
-import { Button, Drawer } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { UserPlus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useSearchParams } from 'react-router';
 import { Page } from '../../components/ui/Page';
+import { SideDrawer } from '../../components/ui/SideDrawer';
 import { ICON_SIZE } from '../../styles/theme';
 import { AddUserForm } from './AddUserForm';
 import { UserDrawer } from './UserDrawer';
@@ -31,9 +32,9 @@ export function UsersPage(): ReactNode {
     >
       <UserList />
       {searchParams.has('add') && (
-        <Drawer opened onClose={closeDrawer} title="Add user">
+        <SideDrawer onClose={closeDrawer} title="Add user">
           <AddUserForm onAdded={closeDrawer} />
-        </Drawer>
+        </SideDrawer>
       )}
       {openUserId && <UserDrawer key={openUserId} userId={openUserId} onClose={closeDrawer} />}
     </Page>
