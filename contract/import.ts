@@ -101,6 +101,9 @@ export const importPreviewSchema = z.object({
       problem: z.string().nullable(),
     }),
   ),
+  /** Whether `dateOrder` and `repeatedHour` apply to any matched field. */
+  hasDates: z.boolean(),
+  hasTimes: z.boolean(),
   /** The first rows as they would be stored, with times in the agency's time zone. */
   rows: z.array(
     z.object({

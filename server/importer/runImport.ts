@@ -114,6 +114,8 @@ export async function runImport(
     throw error;
   }
   await writeAudit('import.finish', progress.counts);
-  if (progress.counts.added >= MIN_ADDED_COUNT_FOR_ANALYZE) {await analyzeTables(database, plan.kind);}
+  if (progress.counts.added >= MIN_ADDED_COUNT_FOR_ANALYZE) {
+    await analyzeTables(database, plan.kind);
+  }
   return progress;
 }

@@ -68,7 +68,9 @@ function applyRule(table: CsvTable, rule: HeaderRule): ColumnChoice | null {
 
 function hasSampleValue(table: CsvTable, choice: ColumnChoice, pattern: RegExp): boolean {
   const indexes = [...choice.columnIndexes, ...choice.ambiguousIndexes];
-  return table.sampleRows.some(({ cells }) => indexes.some((index) => pattern.test(cells[index] ?? '')));
+  return table.sampleRows.some(({ cells }) =>
+    indexes.some((index) => pattern.test(cells[index] ?? '')),
+  );
 }
 
 function matchByHeader(table: CsvTable, field: ImportField, isRequired: boolean): ColumnChoice {

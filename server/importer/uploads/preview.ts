@@ -25,7 +25,12 @@ export function buildPreview(plan: ImportPlan): ImportPreview {
   const { table, matches, dateSettings } = plan;
   const dataRows = table.sampleRows.filter((row) => !isLayoutRow(row, table));
   const convertRow = createRowConverter(plan);
+  const types = matches.flatMap(({ field, columnIndexes }) =>
+    columnIndexes.length > 0 ? [field.type] : [],
+  );
   return {
+    hasDates: types.includes('date') || types.includes('instant'),
+    hasTimes: types.includes('instant'),
     columns: table.columnNames.map((name, index) => {
       const example = dataRows.find(({ cells }) => cells[index])?.cells[index] ?? '';
       return { name, example: example.slice(0, MAX_PREVIEW_TEXT_LENGTH) };
