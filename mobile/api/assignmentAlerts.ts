@@ -82,11 +82,16 @@ export function startAssignmentAlerts(
     for (const call of queryClient.getQueryData<CallsSnapshot>(CALLS_KEY)?.calls ?? []) {
       const assignment = findAssignment(call, unitId);
       if (!assignment || assignment.delivery === 'acknowledged') continue;
-      const key = JSON.stringify([call.id, unitId, assignment.assignedAt]);
-      const tracked = previousByKey.get(key) ?? { isAcknowledgedHere: false, sentReport: null };
-      trackedByKey.set(key, Object.assign(tracked, { call, assignment }));
+      const key = JSON.stringify([call.id, unitId]);
+      const previous = previousByKey.get(key);
+      // A delayed message can move `assignedAt` earlier. Only a later one is a new dispatch.
+      if (previous && assignment.assignedAt <= previous.assignment.assignedAt) {
+        trackedByKey.set(key, Object.assign(previous, { call, assignment }));
+      } else {
+        trackedByKey.set(key, { call, assignment, isAcknowledgedHere: false, sentReport: null });
+      }
     }
-    return [...trackedByKey.keys()].some((key) => !previousByKey.has(key));
+    return [...trackedByKey].some(([key, tracked]) => tracked !== previousByKey.get(key));
   }
 
   function updateAlerts(): void {

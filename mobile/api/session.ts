@@ -1,6 +1,7 @@
 import type { Permission, User } from '@watchlamp/contract/users';
+import { use } from 'react';
 import { useStore } from 'zustand';
-import { useApplication, useRuntime } from './context';
+import { ApplicationContext, useRuntime } from './context';
 
 export function useUser(): User {
   return useStore(useRuntime().sessionStore, (session) => session.user);
@@ -12,6 +13,6 @@ export function useHasPermission(permission: Permission): boolean {
 
 /** Returns a function that restarts the idle limit. It does nothing while signed out. */
 export function useTouchRecorder(): () => void {
-  const { sessions } = useApplication();
-  return () => sessions.store.getState().runtime?.sessionTimer.recordTouch();
+  const application = use(ApplicationContext);
+  return () => application?.sessions.store.getState().runtime?.sessionTimer.recordTouch();
 }

@@ -42,7 +42,11 @@ function createSessionScope(
   return {
     ...appScope,
     endSession,
-    sessionStore: createStore<SessionState>(() => ({ ...session, approachingLimit: null })),
+    sessionStore: createStore<SessionState>(() => ({
+      ...session,
+      approachingLimit: null,
+      isWarningDismissed: false,
+    })),
     accountStorage: createAccountStorage(appScope.deviceStorage, { serverUrl, userId: user.id }),
     api: createApiClient({
       transport: appScope.transport,

@@ -29,7 +29,7 @@ export function startSessionTimer(scope: SessionScope): SessionTimer {
     }
     const approachingLimit = remainingMs <= EXPIRY_WARNING_MS ? limit : null;
     if (approachingLimit !== session.approachingLimit) {
-      sessionStore.setState({ approachingLimit });
+      sessionStore.setState({ approachingLimit, isWarningDismissed: false });
       if (approachingLimit) services.haptics.signalWarning();
     }
     return true;

@@ -10,7 +10,9 @@ import {
   type UnitsSnapshot,
   type UnitStatusRequest,
 } from '@watchlamp/contract/units';
+import { isUnitInFilters } from '@/models/filters';
 import { useRuntime } from './context';
+import { usePrefs } from './prefs';
 
 export type UnitAction =
   { name: 'check-in'; data?: undefined } | { name: 'status'; data: UnitStatusRequest };
@@ -21,6 +23,13 @@ function selectUnits(snapshot: UnitsSnapshot): Unit[] {
 
 export function useUnits(): UseQueryResult<Unit[]> {
   return useQuery({ ...useRuntime().boardQueries.units, select: selectUnits });
+}
+
+/** The units that the user's filters select, or undefined while they are loading. */
+export function useFilteredUnits(): Unit[] | undefined {
+  const [prefs] = usePrefs();
+  const { data: units } = useUnits();
+  return units?.filter((unit) => isUnitInFilters(unit, prefs));
 }
 
 export function useUnitAction(): UseMutationResult<Unit, Error, UnitAction> {

@@ -46,7 +46,7 @@ export function groupCalls(
   };
   for (const call of calls) {
     if (findAssignment(call, unitId)) callsBySection.mine.push(call);
-    else if (!prefs.onlyMyCalls && isCallInFilters(call, prefs)) {
+    else if (isCallInFilters(call, prefs)) {
       callsBySection[getCallProgress(call)].push(call);
     }
   }

@@ -1,5 +1,7 @@
 export interface LiveRow {
   key: string;
+  /** Rows of one type are recycled into each other. */
+  type: string;
   /** Changes whenever the row's height may have changed. */
   layoutSignature: string;
 }

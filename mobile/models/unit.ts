@@ -29,3 +29,7 @@ export function sortUnits(units: Unit[], nowMs: number): Unit[] {
     .sort((left, right) => getTimerDeadlineMs(left) - getTimerDeadlineMs(right));
   return [...expiredUnits, ...sortedUnits.filter((unit) => !isTimerExpired(unit, nowMs))];
 }
+
+export function countUnits(units: Unit[], filter: UnitListFilter, nowMs: number): number {
+  return units.filter((unit) => matchesUnitListFilter(unit, filter, nowMs)).length;
+}

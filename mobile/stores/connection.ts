@@ -29,3 +29,15 @@ export function subscribeToLiveChange(
     if (isLive(state) !== isLive(previousState)) listener(isLive(state));
   });
 }
+
+/** Returns the text of the banner, or null while the screen is live and dispatch is connected. */
+export function describeConnectionProblem(
+  { status, lastUpdatedAtMs, isLinkDown }: ConnectionState,
+  formatTime: (instantMs: number) => string,
+): string | null {
+  if (status === 'live') return isLinkDown ? 'Dispatch link down – use radio' : null;
+  const label = status === 'offline' ? 'Offline' : 'Connecting';
+  return lastUpdatedAtMs === null
+    ? label
+    : `${label} – last updated ${formatTime(lastUpdatedAtMs)}`;
+}

@@ -9,6 +9,7 @@ const KEYCHAIN_KEY = 'sessionToken';
 export interface SessionState extends Session {
   /** The limit that is less than two minutes away, if any. */
   approachingLimit: SessionLimit | null;
+  isWarningDismissed: boolean;
 }
 export type SessionStore = StoreApi<SessionState>;
 

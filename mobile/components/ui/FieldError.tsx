@@ -1,0 +1,19 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/styles/appearance';
+import { SIZE } from '@/styles/theme';
+import { AppText } from './AppText';
+import { layoutStyles } from './layoutStyles';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  const color = useTheme().tones.red.foreground;
+  return (
+    <View accessible role="alert" aria-live="polite" style={layoutStyles.row}>
+      <CircleAlert size={SIZE.tagIcon} color={color} />
+      <AppText variant="caption" color={color} style={layoutStyles.fill}>
+        {message}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Badge, WarningKind } from '@watchlamp/contract/badges';
+import type { LucideIcon } from 'lucide-react-native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Tag } from './Tag';
+
+export const WARNING_PRESENTATION: Record<
+  WarningKind,
+  { label: string; icon: LucideIcon; tone: 'red' | 'amber' }
+> = {
+  warrant: { label: 'Warrant', icon: ShieldAlert, tone: 'red' },
+  alert: { label: 'Alert', icon: TriangleAlert, tone: 'amber' },
+};
+
+export function formatBadge({ kind, via }: Badge): string {
+  if (!via) return WARNING_PRESENTATION[kind].label;
+  return `${via.charAt(0).toUpperCase()}${via.slice(1)}: ${kind}`;
+}
+
+export function WarningBadge({ badge }: { badge: Badge }): ReactNode {
+  const { icon, tone } = WARNING_PRESENTATION[badge.kind];
+  return <Tag label={formatBadge(badge)} icon={icon} solidTone={tone} />;
+}
