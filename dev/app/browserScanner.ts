@@ -1,0 +1,5 @@
+import type { Scanner } from '@/device/scanner';
+
+export function createBrowserScanner(): Scanner {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { ServersScreen as default } from '@/components/Servers/ServersScreen';

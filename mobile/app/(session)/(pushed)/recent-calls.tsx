@@ -1,0 +1,1 @@
+export { RecentCallsScreen as default } from '@/components/Calls/RecentCallsScreen';

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function AccountSecurity(): ReactNode {
+  return null;
+}

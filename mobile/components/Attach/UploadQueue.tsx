@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function UploadQueue(): ReactNode {
+  return null;
+}

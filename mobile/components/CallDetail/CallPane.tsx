@@ -1,0 +1,42 @@
+import Siren from 'lucide-react-native/icons/siren';
+import { useState, type ReactNode } from 'react';
+import { useLayout } from '@/styles/appearance';
+import { openCall } from '../ui/navigation';
+import { EmptyPane } from '../ui/SplitView';
+import { CallDetailView } from './CallDetailView';
+
+interface CallSelection {
+  selectedCallId: string | null;
+  /** Shows the call beside the list on a wide screen, and on a screen of its own otherwise. */
+  selectCall: (callId: string) => void;
+  clearSelection: () => void;
+}
+
+export function useCallSelection(): CallSelection {
+  const { isWide } = useLayout();
+  const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+  return {
+    selectedCallId: isWide ? selectedCallId : null,
+    selectCall: isWide ? setSelectedCallId : openCall,
+    clearSelection: () => setSelectedCallId(null),
+  };
+}
+
+export function CallPane({
+  callId,
+  onCleared,
+}: {
+  callId: string | null;
+  onCleared: () => void;
+}): ReactNode {
+  if (callId === null) {
+    return (
+      <EmptyPane
+        icon={Siren}
+        title="No call open"
+        hint="Choose a row to see its call, safety brief and comments."
+      />
+    );
+  }
+  return <CallDetailView key={callId} callId={callId} onCleared={onCleared} />;
+}

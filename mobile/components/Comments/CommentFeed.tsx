@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import type { Call } from '@watchlamp/contract/calls';
+import type { CallComment } from '@watchlamp/contract/comments';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useQueuedComments } from '@/api/outbox';
+import { usePrefs } from '@/api/prefs';
+import { buildCommentFeed } from '@/models/comment';
+import { MAX_TEXT_SCALE } from '@/styles/theme';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { layoutStyles } from '../ui/layoutStyles';
+import { ThemedSwitch } from '../ui/SwitchRow';
+import { FeedEntryView } from './FeedEntryView';
+import { useCommentsStyles } from './styles';
+import { useFeedScroll } from './useFeedScroll';
+import { useReadMark } from './useReadMark';
+
+interface CommentFeedProps {
+  call: Call;
+  /** Undefined until they are loaded. Queued comments show regardless. */
+  comments: CallComment[] | undefined;
+  header: ReactNode;
+}
+
+export function CommentFeed({ call, comments, header }: CommentFeedProps): ReactNode {
+  const styles = useCommentsStyles();
+  const [{ autoScroll }, changePrefs] = usePrefs();
+  const entries = buildCommentFeed(call.id, comments ?? [], useQueuedComments());
+  const [initialIndex] = useState(entries.length > 0 ? entries.length - 1 : undefined);
+  const { listRef, hasNewComments, showNewComments, handleScroll, handleLayout } = useFeedScroll(
+    call.id,
+    entries.length,
+    autoScroll,
+  );
+  useReadMark(call, comments ?? [], comments !== undefined && !hasNewComments);
+
+  return (
+    <View style={[layoutStyles.contentColumn, styles.feedArea]}>
+      <View style={styles.feed} onLayout={handleLayout}>
+        <View style={[layoutStyles.row, styles.toolbar]}>
+          <AppText
+            aria-hidden
+            variant="control"
+            maxScale={MAX_TEXT_SCALE.control}
+            style={layoutStyles.fill}
+          >
+            Auto-scroll
+          </AppText>
+          <ThemedSwitch
+            label="Auto-scroll"
+            value={autoScroll}
+            onChange={(isOn) => changePrefs({ autoScroll: isOn })}
+          />
+        </View>
+        <FlashList
+          ref={listRef}
+          testID="comment-list"
+          tabIndex={0}
+          data={entries}
+          keyExtractor={(entry) => entry.id}
+          getItemType={(entry) => ('payload' in entry ? 'unsent' : 'confirmed')}
+          renderItem={({ item }) => <FeedEntryView entry={item} style={styles.feedRow} />}
+          initialScrollIndex={initialIndex}
+          onScroll={handleScroll}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.feedContent}
+          ListHeaderComponent={header ? <View style={styles.feedRow}>{header}</View> : null}
+          ListEmptyComponent={
+            comments && (
+              <EmptyState
+                icon={MessageSquare}
+                title="No comments yet"
+                hint="What dispatch and other units write appears here."
+              />
+            )
+          }
+        />
+        <View style={styles.chipArea}>
+          {hasNewComments && (
+            <Animated.View entering={FadeInDown}>
+              <Button label="New comments ↓" onPress={showNewComments} style={styles.chip} />
+            </Animated.View>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useRuntime } from '@/api/context';
+import { SPACING } from '@/styles/theme';
+import { AssignmentAlert } from './AssignmentAlert';
+import { ExpiryWarning } from './ExpiryWarning';
+import { useSessionStyles } from './styles';
+
+/** Floats over the top of the screen, so that what is under a finger or being typed stays in position. */
+export function SessionAlerts(): ReactNode {
+  const styles = useSessionStyles();
+  const insets = useSafeAreaInsets();
+  const { assignmentAlerts, sessionStore } = useRuntime();
+  const [call, ...laterCalls] = useStore(assignmentAlerts.store, (state) => state.calls);
+  const limit = useStore(sessionStore, (state) =>
+    state.isWarningDismissed ? null : state.approachingLimit,
+  );
+
+  return (
+    <View style={[styles.alertArea, { paddingTop: insets.top + SPACING.sm }]}>
+      {call && <AssignmentAlert key={call.id} call={call} laterCount={laterCalls.length} />}
+      {limit && <ExpiryWarning limit={limit} />}
+    </View>
+  );
+}

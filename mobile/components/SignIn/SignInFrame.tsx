@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLayout, useTheme } from '@/styles/appearance';
+import { MAX_TEXT_SCALE } from '@/styles/theme';
+import { AppText } from '../ui/AppText';
+import { ScrollingContent } from '../ui/ScrollingContent';
+import { useSignInStyles } from './styles';
+
+export function SignInFrame({ children }: { children: ReactNode }): ReactNode {
+  const styles = useSignInStyles();
+  const { scheme } = useTheme();
+  const { isCompact } = useLayout();
+  const isFocused = useIsFocused();
+  return (
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      {isFocused && <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />}
+      <ScrollingContent contentContainerStyle={styles.scrollContent}>
+        <View style={styles.column}>
+          <View style={styles.brand}>
+            {!isCompact && (
+              <Image
+                source={require('../../assets/emblem.png')}
+                accessibilityLabel="Green lamp emblem"
+                style={styles.emblem}
+              />
+            )}
+            <AppText role="heading" variant="brand" maxScale={MAX_TEXT_SCALE.bar}>
+              Watchlamp
+            </AppText>
+          </View>
+          {children}
+        </View>
+      </ScrollingContent>
+    </SafeAreaView>
+  );
+}
