@@ -16,12 +16,6 @@ export type Session = z.infer<typeof storedSessionSchema> & { token: string };
 
 export type SessionLimit = Exclude<SessionEndReason, 'session_ended'>;
 
-export const SESSION_END_MESSAGES: Record<SessionEndReason, string> = {
-  session_expired: 'You were signed out because your session reached 12 hours.',
-  session_idle: 'You were signed out after 30 minutes without a touch.',
-  session_ended: 'You were signed out because your session was ended on the server.',
-};
-
 /** A duration rather than an instant, because the device's clock may differ from the server's. */
 export function getTokenLifetimeMs(token: string): number {
   const { exp, iat } = jwtDecode<{ exp: number; iat: number }>(token);

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useServerTime } from '@/api/connection';
 import { isTimerExpired } from '@/models/timer';
 import { Tag } from '../ui/Tag';
-import { formatBadge, WarningBadge } from '../ui/WarningBadge';
+import { WarningSummary } from '../ui/WarningBadge';
 import { STATUS_PRESENTATION } from '../Units/statusPresentation';
 
 function joinUnitIds(call: Call, predicate: (unit: CallUnit) => boolean): string {
@@ -24,9 +24,7 @@ export function UrgencyTags({ call }: { call: Call }): ReactNode {
       ) : (
         <Tag label={`Priority ${call.priority}`} />
       )}
-      {call.badges.map((badge) => (
-        <WarningBadge key={formatBadge(badge)} badge={badge} />
-      ))}
+      <WarningSummary badges={call.badges} />
     </>
   );
 }

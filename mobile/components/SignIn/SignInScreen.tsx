@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { SESSION_END_MESSAGES } from '@watchlamp/contract/sessions';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -9,7 +10,6 @@ import { useApplication } from '@/api/context';
 import { useWaitingEntries } from '@/api/outbox';
 import { useCurrentServer } from '@/api/servers';
 import { formatCount } from '@/models/plural';
-import { SESSION_END_MESSAGES } from '@/models/session';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -15,7 +15,6 @@ import { useUnitsStyles } from './styles';
 import { TimerTag } from './TimerTag';
 
 export function UnitSummary({ unit }: { unit: Unit }): ReactNode {
-  const { getZoneName } = useAgency();
   const call = useOpenCall(unit.currentCallId);
   const assignment = call && findAssignment(call, unit.id);
   return (
@@ -30,7 +29,6 @@ export function UnitSummary({ unit }: { unit: Unit }): ReactNode {
         <Tag {...STATUS_PRESENTATION[unit.status]} />
         <TimerTag timer={unit} />
         {assignment?.status === 'dispatched' && <DeliveryTag delivery={assignment.delivery} />}
-        <Tag label={getZoneName(unit.zoneId)} />
       </View>
     </>
   );
@@ -48,12 +46,14 @@ export const UnitCard = memo(function UnitCard({
   onOpenCall,
 }: UnitCardProps): ReactNode {
   const styles = useUnitsStyles();
+  const { getZoneName } = useAgency();
   const { currentCallId } = unit;
   return (
     <View style={styles.row}>
       <ListCard
         testID={`unit-card-${unit.id}`}
         title={unit.id}
+        titleNote={getZoneName(unit.zoneId)}
         trailing={<Age since={unit.statusChangedAt} />}
         isSelected={isSelected}
         onPress={currentCallId === null ? undefined : () => onOpenCall(currentCallId)}

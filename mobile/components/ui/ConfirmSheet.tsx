@@ -9,6 +9,8 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   confirmIcon: LucideIcon;
+  /** For an action that cannot be undone. */
+  isDestructive?: boolean;
   onConfirm: () => void;
   onClose: () => void;
   /** A notice about what the action would affect. */
@@ -19,7 +21,12 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   const { title, message, confirmLabel, confirmIcon, onConfirm, onClose, children } = props;
   const footer = (
     <>
-      <Button label={confirmLabel} icon={confirmIcon} onPress={onConfirm} />
+      <Button
+        label={confirmLabel}
+        icon={confirmIcon}
+        variant={props.isDestructive ? 'destructive' : 'primary'}
+        onPress={onConfirm}
+      />
       <Button label="Cancel" variant="neutral" onPress={onClose} />
     </>
   );

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface ListCardProps {
   title: string;
+  /** Gray text that follows the title on its line. */
+  titleNote?: string;
   /** Shown at the right of the title, usually a time. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -20,6 +22,7 @@ interface ListCardProps {
 
 export function ListCard({
   title,
+  titleNote,
   trailing,
   onPress,
   isSelected,
@@ -33,6 +36,7 @@ export function ListCard({
       <View style={styles.titleRow}>
         <AppText variant="heading" style={layoutStyles.fill}>
           {title}
+          {titleNote ? <AppText variant="caption">{`  ${titleNote}`}</AppText> : null}
         </AppText>
         {trailing}
       </View>
