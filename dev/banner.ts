@@ -11,7 +11,7 @@ interface BannerOptions {
 function formatPhoneInstructions({ port, appPort, lanAddress }: BannerOptions): string {
   if (!lanAddress) return 'npm run dev -- --lan   (opens both ports to your network)';
   return (
-    `open exp://${lanAddress}:${appPort} in a development build (see docs/development.md);\n` +
+    `open http://${lanAddress}:${appPort} in a development build (see docs/development.md);\n` +
     `                 its server is http://${lanAddress}:${port}`
   );
 }

@@ -1,7 +1,9 @@
 import fastifySwagger from '@fastify/swagger';
 import fastifySwaggerUi from '@fastify/swagger-ui';
+import { errorReplySchema } from '@watchlamp/contract/errors';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { createJsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Access, Route } from './route';
 
 const TAG_BY_ACCESS: Record<Access, string> = {
@@ -12,6 +14,21 @@ const TAG_BY_ACCESS: Record<Access, string> = {
   administrator: 'Back office',
 };
 
+const API_DESCRIPTION =
+  'The agency’s system calls the Link routes with a link key. The app and the back office call the ' +
+  'others with a session token. Send either as `Authorization: Bearer <credential>`. Instants are ' +
+  'ISO 8601 with an offset, and dates are `YYYY-MM-DD`.';
+
+export function describeResponses({ reply }: Route): FastifySchema {
+  const fileResponse = { description: 'The file', content: { '*/*': { schema: z.file() } } };
+  return {
+    response: {
+      200: reply?.describe('Success') ?? fileResponse,
+      '4xx': errorReplySchema.describe('A refusal, with a message that names its cause'),
+    },
+  };
+}
+
 export function describeAccess({ access, permission }: Route): FastifySchema {
   const securityScheme = access === 'link' ? 'linkKey' : 'sessionToken';
   return {
@@ -21,12 +38,23 @@ export function describeAccess({ access, permission }: Route): FastifySchema {
   };
 }
 
+/** The reference page would generate unreadable examples from these redundant constraints. */
+function removeRedundantConstraints({
+  jsonSchema,
+}: {
+  jsonSchema: z.core.JSONSchema.BaseSchema;
+}): void {
+  if (jsonSchema.format) delete jsonSchema.pattern;
+  if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) delete jsonSchema.minimum;
+  if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
+}
+
 /** Serves the reference page at /docs and the OpenAPI document at /docs/json. */
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {
   await server.register(fastifySwagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Watchlamp API', version: '1' },
+      info: { title: 'Watchlamp API', version: '1', description: API_DESCRIPTION },
       tags: Object.values(TAG_BY_ACCESS).map((name) => ({ name })),
       components: {
         securitySchemes: {
@@ -35,11 +63,14 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
         },
       },
     },
-    transform: jsonSchemaTransform,
+    transform: createJsonSchemaTransform({
+      zodToJsonConfig: { override: removeRedundantConstraints },
+    }),
   });
   await server.register(fastifySwaggerUi, {
     routePrefix: '/docs',
     theme: { title: 'Watchlamp API' },
-    uiConfig: { layout: 'BaseLayout' },
+    // "Try it out" on a write would send the generated example to a live agency's phones.
+    uiConfig: { layout: 'BaseLayout', supportedSubmitMethods: ['get'] },
   });
 }

@@ -1,9 +1,8 @@
-import { errorReplySchema } from '@watchlamp/contract/errors';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { writeAuditEntry, type AuditWriter } from '../audit/auditLog';
 import type { ServerContext } from '../context';
 import { authenticateRequest, authorizeCaller, getActor } from './authenticate';
-import { describeAccess } from './openApi';
+import { describeAccess, describeResponses } from './openApi';
 import type { AuditDeclaration, Route } from './route';
 
 function buildSchema(route: Route): FastifySchema {
@@ -13,7 +12,7 @@ function buildSchema(route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
-    response: { ...(route.reply && { 200: route.reply }), '4xx': errorReplySchema },
+    ...describeResponses(route),
   };
 }
 

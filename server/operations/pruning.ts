@@ -3,6 +3,7 @@ import { pruneAbandonedUploads } from '../attachments/pruning';
 import { pruneBoardEvents } from '../board/boardEvents';
 import { pruneUnitFacts } from '../board/unitFacts';
 import type { ServerContext } from '../context';
+import { pruneImports } from '../importer/pruneImports';
 import { startRepeatingTask, type RepeatingTask } from '../repeatingTask';
 
 const PRUNING_INTERVAL_MS = 10 * 60_000;
@@ -17,6 +18,7 @@ function createPruningJobs(context: ServerContext): Record<string, () => Promise
     accounts: () => pruneAccountData(database, now),
     boardEvents: () => pruneBoardEvents(database, boardCutoff),
     unitFacts: () => pruneUnitFacts(database, boardCutoff),
+    imports: () => pruneImports(context),
     uploads: () => pruneAbandonedUploads(context),
   };
 }
