@@ -4,7 +4,7 @@ import type { CallHistory } from './callHistory';
 import { matchAny } from './rowSets';
 import type { BoardTables } from './tables';
 
-type Assignment = BoardTables['assignments'];
+export type Assignment = BoardTables['assignments'];
 
 export function listAssignments(callId: string, history: CallHistory): Assignment[] {
   return [
@@ -16,21 +16,31 @@ export function listAssignments(callId: string, history: CallHistory): Assignmen
   ];
 }
 
-/** Replaces all assignments of `callIds`. Returns the ids of the units that had or have one. */
+/** Makes `assignments` the assignments of `callIds`. Returns the units whose rows changed. */
 export async function replaceAssignments(
   transaction: Transaction,
   callIds: string[],
   assignments: Assignment[],
 ): Promise<string[]> {
+  const isSameRow = sql`
+    (stored.call_id, stored.unit_id, stored.assigned_at) = ("callId", "unitId", "assignedAt")
+    and (stored.released_at, stored.call_unit::text)
+      is not distinct from ("releasedAt", "callUnit"::text)`;
   const { rows } = await sql<{ unitId: string }>`
-    with deleted as (
-      delete from assignments where call_id = ${matchAny(callIds)} returning unit_id
-    ), inserted as (
-      insert into assignments (call_id, unit_id, assigned_at, released_at, call_unit)
+    with incoming as (
       select * from json_to_recordset(${JSON.stringify(assignments)}) as incoming (
         "callId" text, "unitId" text, "assignedAt" timestamptz, "releasedAt" timestamptz,
         "callUnit" json
       )
+    ), deleted as (
+      delete from assignments as stored
+      where call_id = ${matchAny(callIds)}
+        and not exists (select from incoming where ${isSameRow})
+      returning unit_id
+    ), inserted as (
+      insert into assignments (call_id, unit_id, assigned_at, released_at, call_unit)
+      select * from incoming
+      where not exists (select from assignments as stored where ${isSameRow})
       returning unit_id
     )
     select unit_id from deleted union select unit_id from inserted

@@ -71,10 +71,13 @@ export function deriveCall(source: {
   };
 }
 
+export function isRemoved(published: PublishedCall): boolean {
+  return published.timelineHash === null;
+}
+
 /** Clients see a removed call as cleared. Its `detailVersion` rises, and the refetch gets a 404. */
 export function deriveRemovedCall(previous: PublishedCall, removedAt: string): PublishedCall {
-  const timelineHash = hashJson(null);
-  if (previous.timelineHash === timelineHash) return previous;
+  if (isRemoved(previous)) return previous;
   const call: Call = {
     ...previous.call,
     state: 'cleared',
@@ -83,5 +86,5 @@ export function deriveRemovedCall(previous: PublishedCall, removedAt: string): P
     badges: [],
     detailVersion: previous.call.detailVersion + 1,
   };
-  return { ...previous, call, isOpen: false, timelineHash };
+  return { ...previous, call, isOpen: false, timelineHash: null };
 }

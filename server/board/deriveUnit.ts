@@ -13,6 +13,7 @@ export interface UnitSource {
   previous: Unit | null;
   /** Null for a unit that is known from assignments only. */
   rosterZoneId: string | null;
+  /** Null if every call of the unit was removed. */
   firstCallZoneId: string | null;
   openAssignments: OpenAssignment[] | null;
   lastAssignedAt: string | null;
@@ -44,7 +45,7 @@ function isLater(instant: string | null, other: string | null): boolean {
 /** Returns null for a unit that was removed or never reported. */
 export function deriveUnit(source: UnitSource, timers: StatusTimers): Unit | null {
   const { id, rosterZoneId, lastAssignedAt, lastReleasedAt, serviceChangedAt } = source;
-  const zoneId = rosterZoneId ?? source.firstCallZoneId ?? source.previous?.zoneId ?? '';
+  const zoneId = rosterZoneId ?? source.firstCallZoneId ?? '';
 
   const [current] = source.openAssignments?.toSorted(compareAssignments) ?? [];
   if (current) {

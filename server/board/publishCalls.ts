@@ -9,6 +9,7 @@ import {
   deriveCall,
   deriveRemovedCall,
   getBriefSummary,
+  isRemoved,
   summarizeBrief,
   type BriefSummary,
   type PublishedCall,
@@ -93,7 +94,18 @@ export function listCallEvents(publications: CallPublication[]): NewBoardEvent[]
   });
 }
 
-/** Derives and stores the changed calls and their assignments. */
+/** A unit that is not on the roster has the zone of its first call, so it follows these changes. */
+function listRezonedUnitIds(sources: CallSource[]): string[] {
+  return sources
+    .filter(
+      ({ row, previous }) =>
+        !previous || isRemoved(previous) || previous.call.zoneId !== row?.zoneId,
+    )
+    .flatMap(({ id, history }) => listAssignments(id, history))
+    .map(({ unitId }) => unitId);
+}
+
+/** Derives and stores the changed calls and their assignments. Returns the units to derive next. */
 export async function publishCalls(
   transaction: Transaction,
   { callIds = [], briefCallIds = [], detailCallIds = [] }: CallChanges,
@@ -121,5 +133,5 @@ export async function publishCalls(
   await savePublishedCalls(transaction, publications);
   const assignments = sources.flatMap(({ id, history }) => listAssignments(id, history));
   const unitIds = await replaceAssignments(transaction, allCallIds, assignments);
-  return { publications, unitIds };
+  return { publications, unitIds: [...unitIds, ...listRezonedUnitIds(sources)] };
 }

@@ -3,6 +3,7 @@ import type { Transaction } from '../database/schema';
 import { appendBoardEvents, type NewBoardEvent } from './boardEvents';
 import { lockBoard } from './boardLock';
 import { getBoardSettings } from './boardSettings';
+import { isRemoved } from './deriveCall';
 import {
   isKnownToClients,
   listCallEvents,
@@ -27,14 +28,10 @@ function listUnitEvents(publications: UnitPublication[]): NewBoardEvent[] {
 }
 
 function listCommentEvents(comments: CallComment[], calls: CallPublication[]): NewBoardEvent[] {
-  const lastSequences = new Map(
-    calls
-      .filter(isKnownToClients)
-      .map(({ current }) => [current.id, current.call.lastCommentSequence]),
-  );
-  // A comment is not counted by its call while that call is yet to arrive, or is removed.
+  const visibleCalls = calls.filter((call) => isKnownToClients(call) && !isRemoved(call.current));
+  const visibleCallIds = new Set(visibleCalls.map(({ current }) => current.id));
   return comments
-    .filter(({ callId, sequence }) => sequence <= (lastSequences.get(callId) ?? 0))
+    .filter(({ callId }) => visibleCallIds.has(callId))
     .map((comment) => ({ name: 'comment:added', payload: { comment } }));
 }
 

@@ -28,8 +28,8 @@ async function loadUnitSources(transaction: Transaction, unitIds: string[]): Pro
     select id, roster_zone_id,
       (select unit from published_units where id = target.id) as previous,
       case when roster_zone_id is null then (
-        select zone_id from calls
-        where id = (select call_id from ${assignments} order by assigned_at, call_id limit 1)
+        select zone_id from calls, ${assignments} and call_id = calls.id
+        order by assigned_at, call_id limit 1
       ) end as first_call_zone_id,
       (
         select json_agg(json_build_object('callId', call_id, 'callUnit', call_unit))

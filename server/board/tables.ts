@@ -56,7 +56,8 @@ export interface BoardTables {
     isOpen: boolean;
     buildingKey: string | null;
     incidentId: string | null;
-    timelineHash: string;
+    /** Null for a removed call. */
+    timelineHash: string | null;
     briefHash: string;
     warningsHash: string;
     /** The agency's date for which the safety brief was computed. */

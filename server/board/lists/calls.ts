@@ -1,7 +1,7 @@
 import type { ChangeCounts, LinkItem } from '@watchlamp/contract/link/changes';
 import { parseAddress } from '../address';
 import { insertCallFacts, type NewCallFact } from '../callFacts';
-import { writeLinkList, type LinkList, type LinkRequest } from './linkList';
+import { listRemovals, writeLinkList, type LinkList, type LinkRequest } from './linkList';
 
 const CALLS: LinkList = {
   list: 'calls',
@@ -51,7 +51,8 @@ export async function writeCalls(request: LinkRequest): Promise<CallListResult> 
       changed: counts.changed + factOnlyCount,
       unchanged: counts.unchanged - factOnlyCount,
     },
-    callIds: [...callIds],
+    // A removal that deletes no row still sets the time at which the call's units were released.
+    callIds: [...callIds, ...listRemovals(request, CALLS).map(({ id }) => id)],
   };
 }
 

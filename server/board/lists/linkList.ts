@@ -1,4 +1,4 @@
-import { sumChangeCounts, type LinkChanges } from '@watchlamp/contract/link/changes';
+import { sumChangeCounts, type LinkChanges, type Removal } from '@watchlamp/contract/link/changes';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/schema';
 import {
@@ -23,6 +23,10 @@ export interface LinkList extends LinkTable {
 
 export interface ChildList extends LinkList {
   parentField: 'callId' | 'buildingKey';
+}
+
+export function listRemovals({ changes }: LinkRequest, { list }: LinkList): Removal[] {
+  return changes.removed?.filter((removal) => removal.list === list) ?? [];
 }
 
 /** Upserts `rows` and applies the request's removals from the same list. */
@@ -68,8 +72,7 @@ export async function writeChildList(
   table: ChildList,
   rows: (LinkRow & { id: string })[],
 ): Promise<Pick<LinkWriteResult, 'counts'> & { parentChanges: ParentChange[] }> {
-  const removals = request.changes.removed?.filter(({ list }) => list === table.list) ?? [];
-  const ids = [...rows, ...removals].map(({ id }) => id);
+  const ids = [...rows, ...listRemovals(request, table)].map(({ id }) => id);
   const parentsBefore = await getParents(request.transaction, table, ids);
   const { counts, affectedKeys } = await writeLinkList(request, table, rows);
   const parentsAfter = await getParents(request.transaction, table, affectedKeys);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../database/schema';
 import type { UnitPublication } from '../publishUnits';
 import { insertUnitFacts, type UnitFact } from '../unitFacts';
-import { writeLinkList, type LinkList, type LinkRequest } from './linkList';
+import { listRemovals, writeLinkList, type LinkList, type LinkRequest } from './linkList';
 
 const UNITS: LinkList = {
   list: 'units',
@@ -35,20 +35,18 @@ async function findCallsOfRemovedUnits(
 export async function writeUnits(
   request: LinkRequest,
 ): Promise<{ unitIds: string[]; callIds: string[] }> {
-  const { units = [], removed = [] } = request.changes;
+  const units = request.changes.units ?? [];
   const receivedAt = request.now.toISOString();
   const reports = units.map((unit): UnitFact => ({
     unitId: unit.id,
     kind: getReportKind(unit),
     at: unit.updatedAt ?? receivedAt,
   }));
-  const removals = removed
-    .filter(({ list }) => list === 'units')
-    .map(({ id, updatedAt }): UnitFact => ({
-      unitId: id,
-      kind: 'removed',
-      at: updatedAt ?? receivedAt,
-    }));
+  const removals = listRemovals(request, UNITS).map(({ id, updatedAt }): UnitFact => ({
+    unitId: id,
+    kind: 'removed',
+    at: updatedAt ?? receivedAt,
+  }));
   const facts = [...reports, ...removals];
 
   await writeLinkList(request, UNITS, units);

@@ -123,7 +123,7 @@ create table published_calls (
   is_open boolean not null,
   building_key text collate "C",
   incident_id text,
-  timeline_hash text not null,
+  timeline_hash text,
   brief_hash text not null,
   warnings_hash text not null,
   brief_date date not null

@@ -49,6 +49,8 @@ test.for([
   ['12 County Road 5', '12 County Road 6'],
   ['12 State Highway 5', '12 State Highway 6'],
   ['12 Avenue A', '12 Avenue B'],
+  ['100 Block of Avenue B', '100 Block of Avenue C'],
+  ['Call box: Ferry Pier', 'Call box: Art Museum'],
   ['12 Steam St', '12 Steel St'],
   ['12 Unity Ave', '12 Lotus Ave'],
   ['12 Space Dr', '12 Lot Rd'],

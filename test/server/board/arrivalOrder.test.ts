@@ -76,13 +76,11 @@ const listEntry = fc.oneof(
 );
 
 /** Messages in the order of their `updatedAt`. */
-const messageLists = fc
-  .array(listEntry, { minLength: 15, maxLength: 25 })
-  .map((entries) =>
-    entries.map(({ list, item }, index): LinkChanges => ({
-      [list]: [{ ...item, updatedAt: getMinute(index / 2) }],
-    })),
-  );
+const messageLists = fc.array(listEntry, { minLength: 15, maxLength: 25 }).map((entries) =>
+  entries.map(({ list, item }, index): LinkChanges => ({
+    [list]: [{ ...item, updatedAt: getMinute(index / 2) }],
+  })),
+);
 
 function shuffleWithRepeats<Step>(steps: Step[]) {
   return fc.subarray(steps, { maxLength: 5 }).chain((repeats) => {
@@ -98,6 +96,9 @@ const applyScope = <Value>(value: Value, scope: string): Value =>
 async function readScopedBoard(officer: Officer, scope: string) {
   const { calls, units, details } = await readBoard(officer, applyScope(CALL_IDS, scope));
   const entities = [...calls.calls, ...units.units].filter(({ id }) => id.startsWith(scope));
+  // Comments with equal times are listed in arrival order.
+  for (const detail of details)
+    detail?.comments.sort((left, right) => left.id.localeCompare(right.id));
   const json = JSON.stringify({ entities, details }, (key, value) =>
     ARRIVAL_COUNTERS.includes(key) ? undefined : value,
   );

@@ -29,6 +29,17 @@ test('a unit first met in an assignment takes the zone of its first call', async
   expect((await officer.getUnit())?.zoneId).toBe('A');
 });
 
+test('a unit that is not on the roster follows its call’s corrected zone', async ({
+  server,
+  officer,
+}) => {
+  await server.link.sendChanges({ calls: [CALL], assignments: [buildStatus('dispatched', 1)] });
+
+  await server.link.sendChanges({ calls: [{ ...CALL, zoneId: 'B' }] });
+
+  expect((await officer.getUnit())?.zoneId).toBe('B');
+});
+
 test('the older of two equally advanced assignments is current', async ({ server, officer }) => {
   await server.link.sendChanges(SECOND_DISPATCH);
   await dispatchUnit(server);
