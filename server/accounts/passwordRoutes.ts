@@ -7,6 +7,7 @@ import { emptyReplySchema } from '@watchlamp/contract/primitives';
 import { defineRoute, type Route } from '../http/route';
 import type { AccountContextFactory } from './accountContext';
 import { changePassword } from './changePassword';
+import { delayRefusal } from './delayRefusal';
 import { redeemPasswordCode, requestPasswordCode } from './passwordCodes';
 import { PASSWORD_CODE_RATE_LIMIT, SIGN_IN_RATE_LIMIT } from './rateLimits';
 
@@ -53,7 +54,7 @@ export function createPasswordRoutes(createContext: AccountContextFactory): Rout
       reply: emptyReplySchema,
       fastifyOptions: SIGN_IN_RATE_LIMIT,
       async handle(input) {
-        await redeemPasswordCode(createContext(input), input.body);
+        await delayRefusal(redeemPasswordCode(createContext(input), input.body));
         return {};
       },
     }),

@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import { defineRoute, type Route } from '../http/route';
 import type { AccountContextFactory } from './accountContext';
 import { answerChallenge } from './answerChallenge';
+import { delayRefusal } from './delayRefusal';
 import { logIn } from './login';
 import { SIGN_IN_RATE_LIMIT } from './rateLimits';
 import { endSessions, recordSessionActivity } from './sessions';
@@ -23,7 +24,7 @@ export function createSessionRoutes(
       body: loginRequestSchema,
       reply: signInReplySchema,
       fastifyOptions: SIGN_IN_RATE_LIMIT,
-      handle: (input) => logIn(createContext(input), 'officer', input.body),
+      handle: (input) => delayRefusal(logIn(createContext(input), 'officer', input.body)),
     }),
     defineRoute({
       method: 'POST',
@@ -34,7 +35,7 @@ export function createSessionRoutes(
       body: loginRequestSchema,
       reply: signInReplySchema,
       fastifyOptions: SIGN_IN_RATE_LIMIT,
-      handle: (input) => logIn(createContext(input), 'administrator', input.body),
+      handle: (input) => delayRefusal(logIn(createContext(input), 'administrator', input.body)),
     }),
     defineRoute({
       method: 'POST',

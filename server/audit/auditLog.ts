@@ -34,9 +34,9 @@ export async function writeAuditEntry(database: Database, entry: AuditEntry): Pr
   const { searchTerms = [], ...row } = entry;
   const keywords = buildKeywords([row.targetId ?? '', row.targetLabel ?? '', ...searchTerms]);
   await database
-    .with('entry', (query) => query.insertInto('auditLog').values(row).returning(['at', 'id']))
+    .with('entry', (query) => query.insertInto('auditLog').values(row).returningAll())
     .insertInto('auditKeywords')
-    .columns(['keyword', 'at', 'entryId'])
-    .expression(sql`select unnest(${keywords}::text[]), at, id from entry`)
+    .columns(['keyword', 'at', 'entryId', 'actorId', 'action'])
+    .expression(sql`select unnest(${keywords}::text[]), at, id, actor_id, action from entry`)
     .execute();
 }

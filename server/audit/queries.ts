@@ -1,8 +1,11 @@
 import type { AuditFilter, AuditPage, AuditRow } from '@watchlamp/contract/administration/audit';
-import { sql } from 'kysely';
+import { sql, type AliasedExpression } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Database } from '../database/schema';
 import { normalizeKeyword } from './keywords';
+import type { AuditTables } from './tables';
+
+type FilterColumns = Omit<AuditTables['auditKeywords'], 'keyword'>;
 
 export interface AuditSearch extends AuditFilter {
   /** The zone of a `from` or `to` that has no offset. */
@@ -23,18 +26,39 @@ function convertToInstant(time: string, zone: string): string {
   return DateTime.fromISO(time, { zone }).toJSDate().toISOString();
 }
 
-/** Newest first, with keyset paging. */
-export async function listAuditEntries(
+function selectEntryKeys(
   database: Database,
   { user, record, action, from, to, timeZone, cursor }: AuditSearch,
+  rowCount: number,
+): AliasedExpression<{ at: string; entryId: number }, 'page'> {
+  const source = record
+    ? sql`(select * from audit_keywords where keyword = ${normalizeKeyword(record)})`
+    : sql`(select at, id as entry_id, actor_id, action from audit_log)`;
+  let query = database
+    .selectFrom(source.$castTo<FilterColumns>().as('source'))
+    .select(['at', 'entryId']);
+  if (user) query = query.where('actorId', '=', user);
+  if (action) query = query.where('action', '=', action);
+  if (from) query = query.where('at', '>=', convertToInstant(from, timeZone));
+  if (to) query = query.where('at', '<', convertToInstant(to, timeZone));
+  if (cursor) {
+    const { at, id } = decodeCursor(cursor);
+    query = query.where(sql<boolean>`(at, entry_id) < (${at}, ${id})`);
+  }
+  return query.orderBy('at', 'desc').orderBy('entryId', 'desc').limit(rowCount).as('page');
+}
+
+/** Newest first. The page is chosen before the join, which would otherwise read every match. */
+export async function listAuditEntries(
+  database: Database,
+  search: AuditSearch,
   pageSize: number,
 ): Promise<AuditPage> {
-  // The range and the order must name the columns of the index that drives the scan.
-  const at = sql.ref<string>(record ? 'auditKeywords.at' : 'auditLog.at');
-  const id = sql.ref<number>(record ? 'auditKeywords.entryId' : 'auditLog.id');
-
-  let query = database
-    .selectFrom('auditLog')
+  const rows = await database
+    .selectFrom(selectEntryKeys(database, search, pageSize + 1))
+    .innerJoin('auditLog', (join) =>
+      join.onRef('auditLog.at', '=', 'page.at').onRef('auditLog.id', '=', 'page.entryId'),
+    )
     .selectAll('auditLog')
     .select((builder) =>
       builder
@@ -44,27 +68,8 @@ export async function listAuditEntries(
         .where('auditLog.actorType', '!=', 'link')
         .as('actorName'),
     )
-    .$if(Boolean(record), (builder) =>
-      builder.innerJoin('auditKeywords', (join) =>
-        join
-          .on('keyword', '=', normalizeKeyword(record ?? ''))
-          .onRef('auditKeywords.at', '=', 'auditLog.at')
-          .onRef('auditKeywords.entryId', '=', 'auditLog.id'),
-      ),
-    );
-  if (user) query = query.where('actorId', '=', user).where('actorType', '!=', 'link');
-  if (action) query = query.where('action', '=', action);
-  if (from) query = query.where(at, '>=', convertToInstant(from, timeZone));
-  if (to) query = query.where(at, '<', convertToInstant(to, timeZone));
-  if (cursor) {
-    const position = decodeCursor(cursor);
-    query = query.where(sql<boolean>`(${at}, ${id}) < (${position.at}, ${position.id})`);
-  }
-
-  const rows = await query
-    .orderBy(at, 'desc')
-    .orderBy(id, 'desc')
-    .limit(pageSize + 1)
+    .orderBy('page.at', 'desc')
+    .orderBy('page.entryId', 'desc')
     .execute();
   const entries = rows.slice(0, pageSize);
   const lastEntry = entries.at(-1);

@@ -15,5 +15,11 @@ export interface AuditTables {
     targetLabel: string | null;
     detail: Record<string, unknown> | null;
   };
-  auditKeywords: { keyword: string; at: string; entryId: number };
+  auditKeywords: {
+    keyword: string;
+    at: string;
+    entryId: number;
+    actorId: string | null;
+    action: string;
+  };
 }

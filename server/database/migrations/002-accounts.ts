@@ -85,11 +85,14 @@ create index audit_log_by_actor on audit_log (actor_id, at, id);
 create index audit_log_by_action on audit_log (action, at, id);
 create index audit_log_by_actor_and_action on audit_log (actor_id, action, at, id);
 
+-- Repeats actor_id and action, so that combined filters are answered from this index alone.
 create table audit_keywords (
   keyword text collate "C" not null,
   at timestamptz not null,
   entry_id bigint not null,
-  primary key (keyword, at, entry_id)
+  actor_id text,
+  action text,
+  primary key (keyword, at, entry_id) include (actor_id, action)
 );
 
 create function refuse_audit_change() returns trigger language plpgsql as $$
