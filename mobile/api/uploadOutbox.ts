@@ -3,7 +3,12 @@ import type { Attachment } from '@watchlamp/contract/attachments';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { TemporaryFile } from '@/device/temporaryFiles';
 import type { OutboxItem } from '@/models/outboxItem';
-import { queuedUploadSchema, type FileInfo, type QueuedUpload } from '@/models/upload';
+import {
+  queuedUploadSchema,
+  type FileInfo,
+  type QueuedUpload,
+  type UploadTarget,
+} from '@/models/upload';
 import { listOutboxEntries } from '@/stores/accountStorage';
 import {
   createEncryptedFiles,
@@ -27,6 +32,8 @@ export interface UploadOutbox {
   files: EncryptedFiles;
   draftEditor: DraftEditor;
   transferStore: StoreApi<TransferState>;
+  /** For uploads that the server refused. They keep their ids and files, and go again. */
+  changeTarget(ids: string[], target: UploadTarget): Promise<void>;
 }
 
 export function createTemporaryCopy(
@@ -76,7 +83,21 @@ export async function startUploadOutbox(scope: SessionScope): Promise<UploadOutb
     sendItem: sendUpload,
     onItemDeleted: (id) => files.deleteFile(id),
   });
-  return { lane, files, transferStore, draftEditor: await loadDraftEditor(scope, files, lane) };
+
+  async function changeTarget(ids: string[], target: UploadTarget): Promise<void> {
+    for (const { id, payload } of lane.store.getState().items) {
+      if (ids.includes(id))
+        await lane.enqueueItem(id, { ...payload, target }).catch(throwStorageError);
+    }
+  }
+
+  return {
+    lane,
+    files,
+    transferStore,
+    changeTarget,
+    draftEditor: await loadDraftEditor(scope, files, lane),
+  };
 }
 
 async function removeOrphanedQueuedFiles({

@@ -60,6 +60,19 @@ export function listRecordAttachments(
   return [...unconfirmed, ...stored];
 }
 
+/** The uploads from the same origin as `upload` that were refused for the same unknown target. */
+export function listUploadsWithMissingTarget(
+  queued: QueuedAttachment[],
+  upload: QueuedAttachment,
+): QueuedAttachment[] {
+  return queued.filter(
+    ({ failure, origin, target }) =>
+      failure?.code === 'target_not_found' &&
+      origin.key === upload.origin.key &&
+      isSameTarget(target, upload.target),
+  );
+}
+
 /** Rounds up, so that a file over the limit never reads as exactly the limit. */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / KILOBYTE);

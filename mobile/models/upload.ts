@@ -4,6 +4,7 @@ import {
   formatRecordLabel,
   recordTypeSchema,
   type RecordReference,
+  type RecordType,
   type TypedRecord,
 } from '@watchlamp/contract/records';
 import { toSearchKey } from '@watchlamp/contract/searchKey';
@@ -67,9 +68,13 @@ function getRecordTarget(record: TypedRecord): UploadTarget {
   return { type, id, label: type === 'incident' ? `Incident ${label}` : label };
 }
 
+export function getOriginKey(type: RecordType | 'call', id: string): string {
+  return `${type}:${id}`;
+}
+
 export function getRecordOrigin(record: TypedRecord): AttachOrigin {
   const target = getRecordTarget(record);
-  return { key: `${record.type}:${record.id}`, label: target.label, target };
+  return { key: getOriginKey(record.type, record.id), label: target.label, target };
 }
 
 export function getCallOrigin({
@@ -81,7 +86,7 @@ export function getCallOrigin({
   const target: UploadTarget | null = incidentId
     ? { type: 'incident', id: incidentId, label }
     : null;
-  return { key: `call:${id}`, label: `Call ${number}`, target };
+  return { key: getOriginKey('call', id), label: `Call ${number}`, target };
 }
 
 /** A report number that was typed offline is still in the officer's spelling. */

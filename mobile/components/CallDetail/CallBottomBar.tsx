@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasPermission } from '@/api/session';
-import { CallAttachSheet } from '../Attach/CallAttachSheet';
+import { getCallOrigin } from '@/models/upload';
+import { AttachSheet } from '../Attach/AttachSheet';
 import { ClearSheet } from '../Calls/ClearSheet';
 import { StatusActions } from '../Calls/StatusActions';
 import { CommentComposer } from '../Comments/CommentComposer';
@@ -47,7 +48,7 @@ export function CallBottomBar({ call, onCompose, onCleared }: CallBottomBarProps
           }
         />
       </View>
-      {openSheet === 'attach' && <CallAttachSheet call={call} onClose={closeSheet} />}
+      {openSheet === 'attach' && <AttachSheet origin={getCallOrigin(call)} onClose={closeSheet} />}
       {openSheet === 'clear' && (
         <ClearSheet call={call} onClose={closeSheet} onCleared={handleCleared} />
       )}

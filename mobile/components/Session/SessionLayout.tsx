@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { AgencyContext } from '@/api/agency';
 import { RuntimeContext, useApplication, useRuntime } from '@/api/context';
 import { createAgencyLookup } from '@/models/agency';
+import { useUploadFailureToasts } from '../Attach/useUploadFailureToasts';
 import { useStackOptions } from '../ui/navigation';
 import { OverlayProvider } from '../ui/Overlays';
 import { renderScreenBoundary } from '../ui/ScreenBoundary';
@@ -28,6 +29,7 @@ function SessionNavigator(): ReactNode {
   const { data: agency } = useQuery(useRuntime().boardQueries.agency);
   const screenOptions = useStackOptions();
   useKeepAwakeSetting();
+  useUploadFailureToasts();
   return (
     <AgencyContext value={createAgencyLookup(agency)}>
       <OverlayProvider overlay={<SessionAlerts />}>
