@@ -49,7 +49,7 @@ async function countMatchingRows(
 async function checkImport(file: PublicFile, dataDirectory: string): Promise<void> {
   const path = join(dataDirectory, file.path);
   const sourceRows = parse<Row>(await readFile(path), { bom: true, columns: true, trim: true });
-  const validRows = sourceRows.flatMap((row) => file.buildExpectedRow(row) ?? []);
+  const validRows = sourceRows.map(file.buildExpectedRow).filter((row) => row !== null);
   const distinctCount = new Set(validRows.map((row) => JSON.stringify(row))).size;
   const formatSummary = (addedCount: number): string =>
     `${addedCount} added, 0 changed, ${validRows.length - addedCount} unchanged, ` +

@@ -20,9 +20,15 @@ import {
   WARNING_FIELDS,
 } from './columns/recordFields';
 
-const RECORD_BATCH_SIZE = 2000;
+interface Batching {
+  rowCount: number;
+  /** How many batches are written at once. */
+  concurrency: number;
+}
+
+const RECORD_BATCHING: Batching = { rowCount: 1000, concurrency: 4 };
 /** A batch of a dispatch list holds the board lock, for which live dispatches wait. */
-const DISPATCH_BATCH_SIZE = 250;
+const DISPATCH_BATCHING: Batching = { rowCount: 250, concurrency: 1 };
 
 export type ImportItem = Record<string, unknown>;
 export type LinkImportKind = Exclude<ImportKind, 'users'>;
@@ -31,20 +37,20 @@ export interface KindDefinition {
   schema: z.ZodObject<Record<string, z.ZodType>>;
   fields: ImportField[];
   keyField: string;
-  batchSize: number;
+  batching: Batching;
 }
 
 function defineLinkKind(
   kind: LinkImportKind,
   fields: ImportField[],
-  batchSize: number,
+  batching: Batching,
   keyField = 'id',
 ): KindDefinition {
   return {
     schema: linkItemSchemas[kind],
     fields: [...fields, UPDATED_AT_FIELD],
     keyField,
-    batchSize,
+    batching,
   };
 }
 
@@ -53,21 +59,21 @@ const importedUserSchema = userProfileSchema
   .extend({ id: userIdSchema, displayName: userProfileSchema.shape.displayName });
 
 export const KIND_DEFINITIONS: Record<ImportKind, KindDefinition> = {
-  persons: defineLinkKind('persons', PERSON_FIELDS, RECORD_BATCH_SIZE),
-  vehicles: defineLinkKind('vehicles', VEHICLE_FIELDS, RECORD_BATCH_SIZE),
-  properties: defineLinkKind('properties', PROPERTY_FIELDS, RECORD_BATCH_SIZE),
-  incidents: defineLinkKind('incidents', INCIDENT_FIELDS, RECORD_BATCH_SIZE),
-  reports: defineLinkKind('reports', REPORT_FIELDS, RECORD_BATCH_SIZE, 'number'),
-  warnings: defineLinkKind('warnings', WARNING_FIELDS, RECORD_BATCH_SIZE),
-  involvements: defineLinkKind('involvements', INVOLVEMENT_FIELDS, RECORD_BATCH_SIZE),
-  hazards: defineLinkKind('hazards', HAZARD_FIELDS, DISPATCH_BATCH_SIZE),
-  zones: defineLinkKind('zones', ZONE_FIELDS, DISPATCH_BATCH_SIZE),
-  units: defineLinkKind('units', UNIT_FIELDS, DISPATCH_BATCH_SIZE),
-  dispositions: defineLinkKind('dispositions', DISPOSITION_FIELDS, DISPATCH_BATCH_SIZE, 'code'),
+  persons: defineLinkKind('persons', PERSON_FIELDS, RECORD_BATCHING),
+  vehicles: defineLinkKind('vehicles', VEHICLE_FIELDS, RECORD_BATCHING),
+  properties: defineLinkKind('properties', PROPERTY_FIELDS, RECORD_BATCHING),
+  incidents: defineLinkKind('incidents', INCIDENT_FIELDS, RECORD_BATCHING),
+  reports: defineLinkKind('reports', REPORT_FIELDS, RECORD_BATCHING, 'number'),
+  warnings: defineLinkKind('warnings', WARNING_FIELDS, RECORD_BATCHING),
+  involvements: defineLinkKind('involvements', INVOLVEMENT_FIELDS, RECORD_BATCHING),
+  hazards: defineLinkKind('hazards', HAZARD_FIELDS, DISPATCH_BATCHING),
+  zones: defineLinkKind('zones', ZONE_FIELDS, DISPATCH_BATCHING),
+  units: defineLinkKind('units', UNIT_FIELDS, DISPATCH_BATCHING),
+  dispositions: defineLinkKind('dispositions', DISPOSITION_FIELDS, DISPATCH_BATCHING, 'code'),
   users: {
     schema: importedUserSchema,
     fields: USER_FIELDS,
     keyField: 'id',
-    batchSize: DISPATCH_BATCH_SIZE,
+    batching: DISPATCH_BATCHING,
   },
 };

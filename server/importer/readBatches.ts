@@ -24,7 +24,7 @@ function createBatch(bytesRead: number): Batch {
 }
 
 export async function* readBatches(plan: ImportPlan): AsyncGenerator<Batch> {
-  const { keyField, batchSize } = KIND_DEFINITIONS[plan.kind];
+  const { keyField, batching } = KIND_DEFINITIONS[plan.kind];
   const convertRow = createRowConverter(plan);
   let batch = createBatch(0);
   for await (const { rows, bytesRead } of readDataRows(plan.table)) {
@@ -39,7 +39,7 @@ export async function* readBatches(plan: ImportPlan): AsyncGenerator<Batch> {
       else batch.validRows.push({ line, cells, item, key: String(item[keyField]) });
 
       const rowCount = batch.validRows.length + batch.refusedRows.length;
-      if (rowCount >= batchSize || bytesRead - batch.bytesRead >= MAX_BATCH_BYTES) {
+      if (rowCount >= batching.rowCount || bytesRead - batch.bytesRead >= MAX_BATCH_BYTES) {
         yield { ...batch, bytesRead };
         batch = createBatch(bytesRead);
       }

@@ -30,9 +30,12 @@ async function addStoredValues(
   if (absentFields.length === 0) return items;
 
   const columns = sql.join([keyField, ...absentFields].map((field) => sql.id(field)));
+  // The limit forces an index lookup per key, whatever the statistics of a fast-growing table say.
   const { rows } = await sql<ImportItem>`
-    select ${columns} from ${sql.table(kind)}
-    where ${sql.id(keyField)} = any(${items.map((item) => item[keyField])})
+    select stored.* from unnest(${items.map((item) => item[keyField])}::text[]) as incoming (key),
+    lateral (
+      select ${columns} from ${sql.table(kind)} where ${sql.id(keyField)} = incoming.key limit 1
+    ) as stored
   `.execute(transaction);
   const storedByKey = new Map(rows.map((row) => [row[keyField], row]));
   return items.map((item) => {

@@ -47,7 +47,7 @@ function StopButton({ uploadId }: { uploadId: string }): ReactNode {
     <Button
       variant="default"
       loading={stop.isPending || stop.isSuccess}
-      onClick={() => stop.mutate(undefined, { onError: showErrorToast })}
+      onClick={() => stop.mutate(undefined, { onError: (error) => showErrorToast(error) })}
     >
       Stop
     </Button>

@@ -27,7 +27,10 @@ export function UploadSteps({ uploadId, onDiscarded }: UploadStepsProps): ReactN
 
   function confirmDiscard(): void {
     confirmAction(DISCARD_CONFIRMATION, () => {
-      discard.mutate(undefined, { onSuccess: onDiscarded, onError: showErrorToast });
+      discard.mutate(undefined, {
+        onSuccess: onDiscarded,
+        onError: (error) => showErrorToast(error),
+      });
     });
   }
 

@@ -6,10 +6,7 @@ import { RequestError } from '../../http/requestError';
 import { planImport, type ImportPlan } from '../importPlan';
 import { createInitialProgress } from '../runImport';
 import { getUploadPaths } from './files';
-import { countRunningUploads, getUpload } from './queries';
-
-/** Each run holds pooled connections and takes processor time from live traffic. */
-const MAX_RUNNING_COUNT = 2;
+import { getUpload, hasRunningUpload } from './queries';
 
 type NewUpload = Pick<ImportUpload, 'id' | 'kind' | 'fileName' | 'sizeBytes' | 'createdBy'>;
 
@@ -34,7 +31,7 @@ export async function addUpload(
     .execute();
 }
 
-/** One lock covers all uploads, so that it also guards the count of running ones. */
+/** One lock covers all uploads, so that two cannot start at once. */
 async function lockIdleUpload(transaction: Transaction, id: string, now: Date): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('import_uploads'))`.execute(transaction);
   const { status } = await getUpload(transaction, id, now);
@@ -49,9 +46,10 @@ export async function claimUpload(
   { runId, options, now }: { runId: string; options: ImportRunOptions; now: Date },
 ): Promise<ImportUpload> {
   await lockIdleUpload(transaction, id, now);
-  if ((await countRunningUploads(transaction, now)) >= MAX_RUNNING_COUNT) {
-    const message = `${MAX_RUNNING_COUNT} imports are already running. Wait for one to finish.`;
-    throw new RequestError(409, 'too_many_imports', message);
+  // A run takes several pooled connections and processor time from live traffic.
+  if (await hasRunningUpload(transaction, now)) {
+    const message = 'Another import is running. Wait for it to finish.';
+    throw new RequestError(409, 'import_running', message);
   }
   await transaction
     .updateTable('importUploads')

@@ -41,11 +41,11 @@ export async function listUploads(database: Database, now: Date): Promise<Import
   return rows.map((row) => toUpload(row, now));
 }
 
-export async function countRunningUploads(database: Database, now: Date): Promise<number> {
+export async function hasRunningUpload(database: Database, now: Date): Promise<boolean> {
   const rows = await database
     .selectFrom('importUploads')
     .selectAll()
     .where('status', '=', 'running')
     .execute();
-  return rows.filter((row) => toUpload(row, now).status === 'running').length;
+  return rows.some((row) => toUpload(row, now).status === 'running');
 }

@@ -100,7 +100,7 @@ function createChoiceReader(choices: [Value, string[]][]): ValueReader {
 
 /** Commas do not separate aliases, because "SMITH, JOHN" is one name. */
 function readAliases(cells: string[]): string[] {
-  const aliases = cells.flatMap((cell) => cell.split(/[;|\n]/));
+  const aliases = cells.join(';').split(/[;|\n]/);
   return aliases.map((alias) => alias.trim()).filter(hasText);
 }
 

@@ -127,6 +127,17 @@ test('refuses a second run of a running upload', async ({ client, server }) => {
   expect(reply).toMatchObject({ status: 409, body: { error: { code: 'import_running' } } });
 });
 
+test('runs one import at a time', async ({ client, server }) => {
+  const first = await client.uploadFile(CONTENT);
+  const second = await client.uploadFile(CONTENT);
+  const reply = await runWithPersonsLocked(server, async () => {
+    await client.post(`${first.path}/run`, { isDryRun: false });
+    return client.post(`${second.path}/run`, { isDryRun: false });
+  });
+  await client.waitForOutcome(first.path);
+  expect(reply.body.error.message).toBe('Another import is running. Wait for it to finish.');
+});
+
 test('stops a run on request', async ({ client, server }) => {
   const { path } = await client.uploadFile(joinLines('id,lastName,dob', buildPersonLines(30_000)));
   await runWithPersonsLocked(server, async () => {
