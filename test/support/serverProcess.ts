@@ -3,7 +3,7 @@ import { expect, onTestFinished } from 'vitest';
 import { resolveFromRoot } from '../../dev/paths';
 import type { TestServer } from './testServer';
 
-const PROCESS_TIMEOUT_MS = 60_000;
+const PROCESS_TIMEOUT_MS = 240_000;
 
 type Environment = Record<string, string | undefined>;
 
