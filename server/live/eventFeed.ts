@@ -89,11 +89,9 @@ export async function openEventFeed(
 
   const readHeartbeat = coalesceRuns(async (): Promise<Heartbeat> => {
     const startTime = performance.now();
-    const [agency, linkLastHeardAt] = await Promise.all([
-      database.selectFrom('agency').select('version').executeTakeFirst(),
-      getLinkLastHeardAt(database),
-      emitNewEvents(),
-    ]);
+    const agency = await database.selectFrom('agency').select('version').executeTakeFirst();
+    const linkLastHeardAt = await getLinkLastHeardAt(database);
+    await emitNewEvents();
     const durationMs = Math.round(performance.now() - startTime);
     if (durationMs > HEARTBEAT_INTERVAL_MS) {
       throw new Error(`Heartbeat discarded: reading the database took ${durationMs} ms`);

@@ -4,6 +4,7 @@ import { Server } from 'socket.io';
 import { coalesceRuns } from '../board/coalesceRuns';
 import { refreshExpiredBriefs } from '../board/staleBriefs';
 import type { ServerContext } from '../context';
+import { connectDatabase } from '../database/connect';
 import { createBroadcaster } from './broadcaster';
 import { openEventFeed } from './eventFeed';
 import { authenticateSocket, checkSocketSessions, type LiveServer } from './socketSessions';
@@ -17,11 +18,26 @@ export interface LiveBoard {
   close(): Promise<void>;
 }
 
+/**
+ * Events, heartbeats and session checks use a pool of their own. In the shared one they would queue
+ * behind a wave of reconnecting phones, and the missed heartbeats would make the rest reconnect.
+ */
+function createLiveContext(context: ServerContext): ServerContext {
+  const { config, logger } = context;
+  const database = connectDatabase(
+    config.DATABASE_URL,
+    (error) => logger.warn({ err: error }, 'Live board connection lost'),
+    config.QUERY_TIMEOUT_SECONDS * 1000,
+  );
+  return { ...context, database };
+}
+
 export async function startLiveBoard(
   httpServer: HttpServer,
   context: ServerContext,
 ): Promise<LiveBoard> {
   const { database, clock, logger, notifications } = context;
+  const liveContext = createLiveContext(context);
   let isClosed = false;
   const io: LiveServer = new Server(httpServer, {
     transports: ['websocket'],
@@ -31,12 +47,12 @@ export async function startLiveBoard(
   });
   const { broadcastEvent, dropConnections } = createBroadcaster(io);
   const getSocketCount = (): number => io.sockets.sockets.size;
-  const feed = await openEventFeed(context, {
+  const feed = await openEventFeed(liveContext, {
     emitEvent: broadcastEvent,
     getClientCount: getSocketCount,
     resetClients: dropConnections,
   });
-  const checkSessions = coalesceRuns(() => checkSocketSessions(context, io));
+  const checkSessions = coalesceRuns(() => checkSocketSessions(liveContext, io));
 
   /** A failed task sends nothing, which clients show as Offline. The next interval retries it. */
   function startTask(task: () => Promise<unknown>): void {
@@ -73,7 +89,7 @@ export async function startLiveBoard(
       clearInterval(interval);
       for (const unsubscribe of subscriptions) unsubscribe();
       dropConnections();
-      return Promise.resolve();
+      return liveContext.database.destroy();
     },
   };
 }

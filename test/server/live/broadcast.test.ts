@@ -1,6 +1,7 @@
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { once } from 'node:events';
 import { pruneBoardEvents } from '@watchlamp/server/board/boardEvents';
+import { lockBoard } from '@watchlamp/server/board/boardLock';
 import { sendNotification } from '@watchlamp/server/database/notifications';
 import { applyLinkChanges } from '@watchlamp/server/link/applyLinkChanges';
 import { MAX_BACKLOG_BYTES } from '@watchlamp/server/live/broadcaster';
@@ -69,6 +70,22 @@ test('a node is silent for as long as it cannot read the database', async ({ ser
 
   await sql`alter table unreadable_board rename to board`.execute(server.database);
   await expect.poll(listLaterHeartbeats).not.toEqual([]);
+});
+
+test('heartbeats continue while requests occupy the whole pool', async ({ server, officer }) => {
+  const recorder = await connectSocketRecorder(server.url, officer.token);
+
+  const queuedQueries = await server.database.transaction().execute(async (transaction) => {
+    await lockBoard(transaction);
+    const queries = Array.from({ length: 100 }, () =>
+      sql`select from board for update`.execute(server.database),
+    );
+    const heartbeatCount = recorder.listHeartbeats().length;
+
+    await expect.poll(() => recorder.listHeartbeats().length).toBeGreaterThan(heartbeatCount);
+    return queries;
+  });
+  await Promise.all(queuedQueries);
 });
 
 test('clients are dropped when events were pruned before being emitted', async ({
