@@ -13,6 +13,7 @@ import { useApi } from './client';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
 const USERS_KEY = ['users'];
+const DEVICE_POLL_INTERVAL_MS = 5000;
 
 export type UserAction = 'disable' | 'enable' | 'unlock' | 'send-code' | 'reset-second-factor';
 
@@ -37,6 +38,7 @@ export function useUserDetail(userId: string): UseQueryResult<UserDetail> {
     queryFn: async () => userDetailSchema.parse((await api.get(getUserPath(userId))).data),
     // The edit form takes its initial values from this query, so they must not come from the cache.
     gcTime: 0,
+    refetchInterval: DEVICE_POLL_INTERVAL_MS,
   });
 }
 

@@ -1,5 +1,8 @@
 import { createTransport } from 'nodemailer';
 
+/** Nodemailer's defaults run to minutes, and an administrator is waiting for the result. */
+const SMTP_TIMEOUT_MS = 20_000;
+
 export interface MailMessage {
   to: string;
   subject: string;
@@ -11,7 +14,15 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
-  const transport = createTransport(smtpUrl, { from });
+  const transport = createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from },
+  );
   return {
     async sendMail(message) {
       await transport.sendMail(message);

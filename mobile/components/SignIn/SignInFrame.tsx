@@ -10,7 +10,12 @@ import { AppText } from '../ui/AppText';
 import { ScrollingContent } from '../ui/ScrollingContent';
 import { useSignInStyles } from './styles';
 
-export function SignInFrame({ children }: { children: ReactNode }): ReactNode {
+interface SignInFrameProps {
+  hasEmblem?: boolean;
+  children: ReactNode;
+}
+
+export function SignInFrame({ hasEmblem = true, children }: SignInFrameProps): ReactNode {
   const styles = useSignInStyles();
   const { scheme } = useTheme();
   const { isCompact } = useLayout();
@@ -21,7 +26,7 @@ export function SignInFrame({ children }: { children: ReactNode }): ReactNode {
       <ScrollingContent contentContainerStyle={styles.scrollContent}>
         <View style={styles.column}>
           <View style={styles.brand}>
-            {!isCompact && (
+            {hasEmblem && !isCompact && (
               <Image
                 source={require('../../assets/emblem.png')}
                 accessibilityLabel="Green lamp emblem"

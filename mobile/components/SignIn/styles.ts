@@ -22,5 +22,6 @@ export const useSignInStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   serverText: { flexGrow: 1, flexShrink: 1, padding: SPACING.md },
 }));

@@ -1,0 +1,33 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { SignInFrame } from './SignInFrame';
+
+interface StepFrameProps {
+  title: string;
+  onBack?: () => void;
+  children: ReactNode;
+}
+
+export function StepFrame({ title, onBack, children }: StepFrameProps): ReactNode {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack?.();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  // The key resets the scroll position for each step.
+  return (
+    <SignInFrame key={title} hasEmblem={false}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      {children}
+      {onBack && <Button label="Back to sign in" variant="link" onPress={onBack} />}
+    </SignInFrame>
+  );
+}
