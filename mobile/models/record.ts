@@ -53,7 +53,7 @@ export function listSummaryLines(
     case 'property':
       return buildLines([record.category, record.serial && `Serial ${record.serial}`]);
     case 'incident':
-      return buildLines([record.type, formatDateTime(record.occurredAt)], [record.address]);
+      return buildLines([record.type], [formatDateTime(record.occurredAt)], [record.address]);
     case 'report':
       return buildLines([record.title]);
   }
@@ -118,9 +118,15 @@ export function listRecordFields(record: TypedRecord, context: RecordFormatConte
  * The line above the other record's label. A role describes the person, or else what takes part in
  * an incident: a person's screen reads "Suspect in incident", and the incident's reads "Suspect".
  */
-export function describeInvolvement(viewedType: RecordType, { role, other }: Involvement): string {
+export function describeInvolvement(
+  viewedType: RecordType,
+  { role, toId, other }: Involvement,
+): string {
   const capitalizedRole = role.charAt(0).toUpperCase() + role.slice(1);
-  if (viewedType === other.type) return capitalizedRole;
+  if (viewedType === other.type) {
+    // Between two persons the role describes the `from` end, as in "Parent of".
+    return viewedType === 'person' && other.id === toId ? `${capitalizedRole} of` : capitalizedRole;
+  }
   if (viewedType === 'report') return 'Report on incident';
   if (other.type === 'incident') return `${capitalizedRole} in incident`;
   return viewedType === 'person' ? `${capitalizedRole} of ${other.type}` : capitalizedRole;

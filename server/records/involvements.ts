@@ -34,8 +34,11 @@ async function listInvolvementRows(
     from (${selectInvolvements(type, id)}) as involvement
     order by
       array_position(${searchableTypeSchema.options}::text[], other_type),
-      (select occurred_at from incidents where other_type = 'incident' and id = other_id)
-        desc nulls last,
+      (
+        -- The primary key's index is usable only under its own collation.
+        select occurred_at from incidents
+        where other_type = 'incident' and id = other_id collate "default"
+      ) desc nulls last,
       id
     limit ${INVOLVEMENT_PAGE_SIZE} offset ${offset}
   `.execute(database);

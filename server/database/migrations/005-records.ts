@@ -104,10 +104,11 @@ create table reports (
 create index reports_number_key on reports (number_key);
 create index reports_incident_id on reports (incident_id);
 
+-- A broad search follows thousands of references, and the "C" collation compares them fastest.
 create table warnings (
   id text primary key,
-  record_type text not null,
-  record_id text not null,
+  record_type text collate "C" not null,
+  record_id text collate "C" not null,
   kind text not null,
   text text not null,
   active_until date,
@@ -117,10 +118,10 @@ create index warnings_record on warnings (record_id, record_type) include (kind,
 
 create table involvements (
   id text primary key,
-  from_type text not null,
-  from_id text not null,
-  to_type text not null,
-  to_id text not null,
+  from_type text collate "C" not null,
+  from_id text collate "C" not null,
+  to_type text collate "C" not null,
+  to_id text collate "C" not null,
   role text not null,
   updated_at timestamptz not null
 );

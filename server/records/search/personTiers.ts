@@ -13,7 +13,6 @@ import {
   listFieldTiers,
   matchKey,
   matchState,
-  sortTiers,
   type FieldConditions,
   type SearchTier,
 } from './conditions';
@@ -89,7 +88,10 @@ export async function* generatePersonTiers(
 ): AsyncGenerator<SearchTier> {
   const { lastName, firstName, dob } = query;
   const terms = { last: parseName(lastName), first: parseName(firstName), dob };
-  yield* sortTiers([...listLicenseTiers(query), ...listTypedNameTiers(terms)]);
+  const nameTiers = listTypedNameTiers(terms);
+  // Beside a name, the start of a license number would fill the results with strangers.
+  yield* listLicenseTiers(query).filter((tier) => tier.match === 'exact' || nameTiers.length === 0);
+  yield* nameTiers;
   if (!terms.last.key && !terms.first.key) return;
 
   const variants = await findNameVariants(database, terms);

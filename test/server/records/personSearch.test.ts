@@ -183,6 +183,18 @@ test('a license number is narrowed by its state', async ({ server, officer }) =>
   expect(await officer.listMatches('person', terms)).toEqual(['P1 exact']);
 });
 
+test('the start of a license number adds no strangers to a name search', async ({
+  server,
+  officer,
+}) => {
+  await server.link.sendChanges({
+    persons: [REYES, { id: 'P2', lastName: 'Salas', licenseNumber: 'D1234567' }],
+  });
+
+  const terms = { lastName: 'Reyes', licenseNumber: 'D12' };
+  expect(await officer.listMatches('person', terms)).toEqual(['P1 exact']);
+});
+
 test('a license and a name each find their own records', async ({ server, officer }) => {
   await server.link.sendChanges({
     persons: [REYES, { id: 'P2', lastName: 'Salas', licenseNumber: 'D1234567' }],

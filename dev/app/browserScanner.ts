@@ -1,5 +1,0 @@
-import type { Scanner } from '@/device/scanner';
-
-export function createBrowserScanner(): Scanner {
-  return {};
-}
