@@ -22,7 +22,7 @@ export function formatBanner(options: BannerOptions): string {
   return `
 Watchlamp is running for ${FICTIONAL_AGENCY.name}, a fictional agency.
 
-  App            http://localhost:${options.appPort}
+  App            http://localhost:${options.appPort}   (the first load is slow while it bundles)
   Back office    ${serverUrl}/admin/
   Server         ${serverUrl}
   API reference  ${serverUrl}/docs

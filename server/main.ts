@@ -7,6 +7,8 @@ import { createSmtpMailer } from './mail/mailer';
 import { createLogger } from './operations/logger';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+/** After a restart every phone reconnects at once, which can overflow Node's default of 511. */
+const LISTEN_BACKLOG = 4096;
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -20,7 +22,8 @@ async function startServer(): Promise<void> {
     // The build writes the back office beside this entry point's bundle.
     backOfficeDirectory: fileURLToPath(new URL('backoffice', import.meta.url)),
   });
-  await http.listen({ host: config.HOST, port: config.PORT }).catch((error: Error) => {
+  const listenOptions = { host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG };
+  await http.listen(listenOptions).catch((error: Error) => {
     throw new Error(`HOST, PORT: ${error.message}`, { cause: error });
   });
 

@@ -87,8 +87,8 @@ const browser = await chromium.launch(getChromiumLaunchOptions());
 const server = await startTestServer();
 try {
   const page = await browser.newPage({ viewport: PHONE_VIEWPORT });
-  const pageErrors: Error[] = [];
-  page.on('pageerror', (error) => pageErrors.push(error));
+  const pageErrors = new Set<string>();
+  page.on('pageerror', (error) => pageErrors.add(error.message));
   const app = await openCallsScreen(page, server);
   const eventClient = await connectEventClient(server, (instant) => Date.parse(instant) - offsetMs);
   let sentCount = 0;
@@ -103,7 +103,7 @@ try {
     const callCount = Object.keys(expectedBoard.calls).length;
     console.log(`${new Date(timeMs).toISOString()}: ${callCount} open calls match the file`);
   }
-  assert.deepEqual(pageErrors, []);
+  assert.deepEqual([...pageErrors], []);
   assert.equal(sentCount, messages.length);
   console.log(`${sentCount} items accepted and ${eventClient.getRevision()} events applied`);
   eventClient.close();
