@@ -1,12 +1,16 @@
 import type { RecordDetail } from '@watchlamp/contract/recordDetail';
 import { formatRecordLabel, type RecordReference } from '@watchlamp/contract/records';
 import Link2 from 'lucide-react-native/icons/link-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { describeInvolvement } from '@/models/record';
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { DetailCard } from '../ui/DetailCard';
 import { RecordRow } from './RecordRow';
 import { RecordSummary } from './RecordSummary';
+
+/** Keeps the attachments below this card within reach. A person with a badge is never collapsed. */
+const COLLAPSED_ROW_COUNT = 6;
 
 interface InvolvementsCardProps {
   detail: RecordDetail;
@@ -21,11 +25,16 @@ export function InvolvementsCard({
   children,
 }: InvolvementsCardProps): ReactNode {
   const { type, involvements, involvementCount } = detail;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleInvolvements = involvements.filter(
+    ({ other, badges }, index) =>
+      isExpanded || index < COLLAPSED_ROW_COUNT || (other.type === 'person' && badges.length > 0),
+  );
   const title = involvementCount > 0 ? `Involvements (${involvementCount})` : 'Involvements';
   return (
     <DetailCard title={title} icon={Link2}>
       {involvementCount === 0 && <AppText variant="secondary">No linked records.</AppText>}
-      {involvements.map((involvement) => (
+      {visibleInvolvements.map((involvement) => (
         <RecordRow
           key={involvement.id}
           type={involvement.other.type}
@@ -36,7 +45,11 @@ export function InvolvementsCard({
           <RecordSummary record={involvement.other} badges={involvement.badges} />
         </RecordRow>
       ))}
-      {children}
+      {visibleInvolvements.length < involvements.length ? (
+        <Button label="Show more" variant="secondary" onPress={() => setIsExpanded(true)} />
+      ) : (
+        children
+      )}
     </DetailCard>
   );
 }

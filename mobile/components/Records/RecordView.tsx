@@ -8,6 +8,7 @@ import { useRecord } from '@/api/records';
 import { useIsOffline } from '@/api/snapshotOptions';
 import { getErrorCode, getErrorMessage } from '@/models/apiError';
 import { RECORD_TYPE_LABELS } from '@/models/record';
+import { AttachmentsCard } from '../Attach/AttachmentsCard';
 import { Button } from '../ui/Button';
 import { DetailCard } from '../ui/DetailCard';
 import { EmptyState, ErrorState } from '../ui/EmptyState';
@@ -102,6 +103,7 @@ export function RecordView({ reference, onOpenRecord, onBack }: RecordViewProps)
                 />
               )}
             </InvolvementsCard>
+            <AttachmentsCard record={detail} attachments={detail.attachments} />
           </>
         ) : (
           <DetailCard>

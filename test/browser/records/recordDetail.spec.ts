@@ -70,9 +70,10 @@ test('further involvements load on request', async ({ server, app, search }) => 
   await search.submitSearch('Person', { 'First name': 'Monica' });
   await search.results.click();
 
-  await app.getButton('Show more').click();
-
-  await expect(app.getButton(/^Victim in incident/)).toHaveCount(60);
+  for (const expectedCount of [50, 60]) {
+    await app.getButton('Show more').click();
+    await expect(app.getButton(/^Victim in incident/)).toHaveCount(expectedCount);
+  }
 });
 
 test('a record expunged since the search says so', async ({ server, app, search }) => {
