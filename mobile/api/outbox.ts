@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { QueuedComment } from '@/models/comment';
 import type { OutboxItem } from '@/models/outboxItem';
-import { listOutboxEntries, type OutboxEntry } from '@/stores/accountStorage';
+import type { OutboxEntry } from '@/stores/accountStorage';
+import { listUnsentEntries } from '@/stores/uploadDrafts';
 import { useApplication, useRuntime } from './context';
 
 export function useQueuedComments(): OutboxItem<QueuedComment>[] {
@@ -10,8 +11,13 @@ export function useQueuedComments(): OutboxItem<QueuedComment>[] {
 }
 
 export function useUnsentCount(): number {
-  const uploadCount = useStore(useRuntime().uploads.lane.store, (state) => state.items.length);
-  return useQueuedComments().length + uploadCount;
+  const { lane, draftEditor } = useRuntime().uploads;
+  const uploadCount = useStore(lane.store, (state) => state.items.length);
+  const draftFileCount = useStore(
+    draftEditor.store,
+    ({ drafts }) => drafts.flatMap((draft) => draft.files).length,
+  );
+  return useQueuedComments().length + uploadCount + draftFileCount;
 }
 
 /** The unsent items that wait on the device for a server, for screens that show while signed out. */
@@ -19,7 +25,7 @@ export function useWaitingEntries(serverUrl: string | undefined): OutboxEntry[] 
   const { deviceStorage } = useApplication();
   const { data: entries = [] } = useQuery({
     queryKey: ['outboxEntries'],
-    queryFn: () => listOutboxEntries(deviceStorage),
+    queryFn: () => listUnsentEntries(deviceStorage),
     gcTime: 0,
   });
   return entries.filter((entry) => entry.serverUrl === serverUrl);

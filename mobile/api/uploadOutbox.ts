@@ -9,14 +9,13 @@ import {
   type QueuedUpload,
   type UploadTarget,
 } from '@/models/upload';
-import { listOutboxEntries } from '@/stores/accountStorage';
 import {
   createEncryptedFiles,
   throwStorageError,
   type EncryptedFiles,
 } from '@/stores/encryptedFiles';
 import { startOutboxLane, type OutboxLane } from '@/stores/outboxLane';
-import { listDraftFileIds } from '@/stores/uploadDrafts';
+import { listUnsentEntries } from '@/stores/uploadDrafts';
 import type { AppScope, SessionScope } from './scopes';
 import { loadDraftEditor, type DraftEditor } from './uploads/draftEditor';
 import { postAttachment } from './uploads/transfer';
@@ -106,12 +105,9 @@ async function removeOrphanedQueuedFiles({
   deviceStorage,
 }: AppScope): Promise<void> {
   const files = createEncryptedFiles(services.media.queuedFiles, cipher);
-  // Read in the order that a file moves, so that one moving meanwhile is never missed.
   const storedIds = await files.listIds();
-  const draftIds = await listDraftFileIds(deviceStorage);
-  const queuedIds = (await listOutboxEntries(deviceStorage)).map((entry) => entry.itemId);
-
-  const referencedIds = new Set([...draftIds, ...queuedIds]);
+  const unsentEntries = await listUnsentEntries(deviceStorage);
+  const referencedIds = new Set(unsentEntries.map((entry) => entry.itemId));
   for (const id of storedIds) {
     if (!referencedIds.has(id)) await files.deleteFile(id);
   }

@@ -41,6 +41,17 @@ export function createAccountStorage(
   };
 }
 
+/** The accounts that have anything stored on the device. */
+export async function listAccounts(storage: EncryptedStorage): Promise<Account[]> {
+  const accountsByPrefix = new Map<string, Account>();
+  for (const key of await storage.listKeys(ROOT_PREFIX)) {
+    const [, serverUrl = '', userId = ''] = key.split('/').map(decodeURIComponent);
+    const account = { serverUrl, userId };
+    accountsByPrefix.set(getAccountPrefix(account), account);
+  }
+  return [...accountsByPrefix.values()];
+}
+
 /** Lists the unsent items of every account on the device, without decrypting any. */
 export async function listOutboxEntries(storage: EncryptedStorage): Promise<OutboxEntry[]> {
   const keys = await storage.listKeys(ROOT_PREFIX);

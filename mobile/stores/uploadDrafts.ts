@@ -5,6 +5,12 @@ import {
   type AttachOrigin,
   type UploadDraft,
 } from '@/models/upload';
+import {
+  createAccountStorage,
+  listAccounts,
+  listOutboxEntries,
+  type OutboxEntry,
+} from './accountStorage';
 import { readAllValues, type EncryptedStorage } from './encryptedStorage';
 
 const KEY_PREFIX = 'uploadDrafts/';
@@ -52,11 +58,16 @@ export async function loadUploadDrafts(storage: EncryptedStorage): Promise<Uploa
   };
 }
 
-/** The ids of the files in the drafts of every account on the device. */
-export async function listDraftFileIds(deviceStorage: EncryptedStorage): Promise<string[]> {
-  const keys = (await deviceStorage.listKeys('')).filter((key) => key.includes(`/${KEY_PREFIX}`));
-  const drafts = await Promise.all(
-    keys.map((key) => deviceStorage.readValue(key, uploadDraftSchema)),
-  );
-  return drafts.flatMap((draft) => draft?.files ?? []).map((file) => file.id);
+/** Every account's draft files and outbox items: all that a different user's sign-in would discard. */
+export async function listUnsentEntries(deviceStorage: EncryptedStorage): Promise<OutboxEntry[]> {
+  const draftEntries: OutboxEntry[] = [];
+  for (const account of await listAccounts(deviceStorage)) {
+    const storage = createAccountStorage(deviceStorage, account);
+    const drafts = await readAllValues(storage, KEY_PREFIX, uploadDraftSchema);
+    for (const file of drafts.flatMap((draft) => draft.files)) {
+      draftEntries.push({ ...account, laneName: 'uploads', itemId: file.id });
+    }
+  }
+  // Drafts are read first, so that a file moving to the outbox meanwhile is not missed.
+  return [...draftEntries, ...(await listOutboxEntries(deviceStorage))];
 }

@@ -45,7 +45,9 @@ export function FileCard({
               {entry.fileName}
             </AppText>
             {description !== '' && (
-              <AppText numberOfLines={isImage(entry) ? 2 : undefined}>{description}</AppText>
+              <AppText variant="secondary" numberOfLines={isImage(entry) ? 2 : undefined}>
+                {description}
+              </AppText>
             )}
             <AppText variant="caption">{formatFileSummary(entry)}</AppText>
             {entry.uploadState === 'done' && (

@@ -1,7 +1,7 @@
-import { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { sql } from 'kysely';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect } from 'vitest';
+import { simulateFullDiskOnce } from '../../support/fullDisk';
 import { createPdf, MEGABYTE, type SampleFile } from '../../support/sampleFiles';
 import { test } from '../../support/serverTest';
 import {
@@ -29,14 +29,6 @@ async function startUpload(serverUrl: string, token: string | undefined, body: B
   });
   upload.write(Buffer.from(await body.arrayBuffer()));
   return { upload, status };
-}
-
-async function failNextFileCall(method: 'appendFile' | 'sync', code: string) {
-  const handle = await open(import.meta.filename);
-  const spy = vi.spyOn(Object.getPrototypeOf(handle), method);
-  await handle.close();
-  spy.mockRejectedValueOnce(Object.assign(new Error(code), { code }));
-  onTestFinished(() => spy.mockRestore());
 }
 
 test('a body cut off at any byte is refused and stores nothing', async ({ server }) => {
@@ -115,7 +107,7 @@ test.for(['appendFile', 'sync'] as const)(
   async (method, { server }) => {
     const officer = await addUploader(server);
     await officer.uploadFile(createPdf());
-    await failNextFileCall(method, 'ENOSPC');
+    await simulateFullDiskOnce(method);
 
     const reply = await officer.uploadFile(createPdf({ sizeBytes: 5 * MEGABYTE }));
 
