@@ -28,9 +28,10 @@ async function writeBatch(
   database: Database,
   { plan, isDryRun, actor }: ImportRun,
   batch: Batch,
-  { counts }: ImportProgress,
+  progress: ImportProgress,
 ): Promise<void> {
-  const { kind, dateSettings } = plan;
+  const { kind, dateSettings, table } = plan;
+  const { counts } = progress;
   const items = batch.validRows.map(({ item }) => item);
   const unlinkedCount = await countUnlinkedItems(database, kind, items);
   // Every batch carries the import's start time, so a link change that arrives meanwhile wins.
@@ -45,6 +46,7 @@ async function writeBatch(
   counts.unchanged += written.unchanged + batch.repeatedCount;
   counts.skipped += batch.skippedCount;
   counts.unlinked += unlinkedCount;
+  progress.fraction = Math.max(progress.fraction, batch.bytesRead / table.sizeBytes);
 }
 
 /**
@@ -71,7 +73,7 @@ export function loadRows(
         write.catch(() => undefined);
         pendingWrites.push(write);
         if (pendingWrites.length >= batching.concurrency) await pendingWrites.shift();
-        await run.onProgress({ ...progress, fraction: batch.bytesRead / run.plan.table.sizeBytes });
+        await run.onProgress(progress);
       }
       await Promise.all(pendingWrites);
     } finally {

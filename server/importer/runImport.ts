@@ -49,7 +49,7 @@ export async function runImport(
       ...getAuditSubject({ kind: plan.kind, fileName }),
       detail: { isDryRun, ...detail },
     });
-  const progress: ImportProgress = { ...createInitialProgress(), phase: 'loading', fraction: 1 };
+  const progress: ImportProgress = { ...createInitialProgress(), phase: 'loading' };
 
   // Written first, so that an import whose process is killed has still left its audit row.
   await writeAudit('import.start', { sizeBytes: plan.table.sizeBytes });

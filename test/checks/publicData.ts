@@ -10,7 +10,7 @@ assert.ok(dataDirectory, 'Usage: npm run check:public-data -- DATA_DIRECTORY');
 const resolveData = (path: string) => resolve(dataDirectory, path);
 const checks = [
   ['test/checks/mediaRoundTrip.ts', resolveData('media')],
-  ['scripts/checkPublicImports.ts', resolveData('.')],
+  ['test/checks/publicImports.ts', resolveData('.')],
   ['bench/searchQuality/main.ts', resolveData('names/febrl2.csv'), resolveData('names/febrl3.csv')],
   ['test/checks/sanFranciscoReplay.ts', resolveData('calls/sf_fire_2020.csv')],
 ];

@@ -1,7 +1,8 @@
-import { chmod, readdir, readFile, writeFile, mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { chmod, mkdir, readdir, readFile, rm, rmdir, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseMapOptions } from '@watchlamp/server/importer/command/mapOption';
+import { createRefusedRowsOutput } from '@watchlamp/server/importer/command/refusedRowsOutput';
 import { execa } from 'execa';
 import { expect } from 'vitest';
 import type { TestServer } from '../../support/testServer';
@@ -72,6 +73,16 @@ test('writes refused rows when the source directory is read-only', async ({
   await chmod(sourceDirectory, 0o700);
   const [, refusedRowsPath] = /with line and cause: (.+)/.exec(stdout) ?? [];
   expect(await readFile(refusedRowsPath, 'utf8')).toContain('3,lastName: A value is required');
+});
+
+// Permissions do not bind the superuser, so this reaches the fallback under any account.
+test('writes refused rows when their directory cannot be written', async ({ directory }) => {
+  const output = createRefusedRowsOutput('names.csv', join(directory, 'missing'));
+  await output.appendText('refused row');
+  const path = String(output.getPath());
+  expect(await readFile(path, 'utf8')).toBe('refused row');
+  await rm(path);
+  await rmdir(dirname(path));
 });
 
 test('--dry-run saves nothing', async ({ server, directory, importer }) => {

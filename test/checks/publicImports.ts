@@ -7,8 +7,8 @@ import { join, resolve } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { execa } from 'execa';
 import pg from 'pg';
-import { resolveFromRoot } from '../dev/paths';
-import { createDatabase, dropDatabase } from '../dev/postgres';
+import { resolveFromRoot } from '../../dev/paths';
+import { createDatabase, dropDatabase } from '../../dev/postgres';
 import { PUBLIC_FILES, type PublicFile, type Row } from './publicImportFiles';
 
 const FULLY_CHECKED_DIRECTORIES = ['incidents', 'names'];
@@ -80,7 +80,7 @@ async function checkImport(file: PublicFile, dataDirectory: string): Promise<voi
 }
 
 const [directoryArgument] = process.argv.slice(2);
-assert.ok(directoryArgument, 'Usage: tsx scripts/checkPublicImports.ts DATA_DIRECTORY');
+assert.ok(directoryArgument, 'Usage: tsx test/checks/publicImports.ts DATA_DIRECTORY');
 const dataDirectory = resolve(directoryArgument);
 for (const directory of FULLY_CHECKED_DIRECTORIES) {
   const fileNames = await readdir(join(dataDirectory, directory));
