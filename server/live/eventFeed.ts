@@ -89,6 +89,8 @@ export async function openEventFeed(
 
   const readHeartbeat = coalesceRuns(async (): Promise<Heartbeat> => {
     const startTime = performance.now();
+    // Taken before the reads, so that `revision` covers every write committed by `serverTime`.
+    const serverTime = clock.getNow().toISOString();
     const agency = await database.selectFrom('agency').select('version').executeTakeFirst();
     const linkLastHeardAt = await getLinkLastHeardAt(database);
     await emitNewEvents();
@@ -98,7 +100,7 @@ export async function openEventFeed(
     }
     return {
       revision: emittedRevision,
-      serverTime: clock.getNow().toISOString(),
+      serverTime,
       linkLastHeardAt,
       agencyVersion: agency?.version ?? 0,
     };
