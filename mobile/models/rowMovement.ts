@@ -1,7 +1,5 @@
 export interface LiveRow {
   key: string;
-  /** Rows of one type are recycled into each other. */
-  type: string;
   /** Changes whenever the row's height may have changed. */
   layoutSignature: string;
 }

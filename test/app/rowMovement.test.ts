@@ -5,7 +5,7 @@ import { findFirstMovedIndex } from '@/models/rowMovement';
 function buildRows(letters: string) {
   return [...letters].map((letter) => ({
     key: letter.toLowerCase(),
-    type: 'row',
+
     layoutSignature: letter,
   }));
 }

@@ -34,7 +34,7 @@ export function ExpiredTimersTag({ call }: { call: Call }): ReactNode {
     joinUnitIds(call, (unit) => isTimerExpired(unit, nowMs)),
   );
   return unitIds ? (
-    <Tag solidTone="red" icon={AlarmClock} label={`Timer expired · ${unitIds}`} />
+    <Tag solidTone="red" icon={AlarmClock} label={`${unitIds} · Timer expired`} />
   ) : null;
 }
 
@@ -50,10 +50,10 @@ export function AssignedUnitTags({ call }: { call: Call }): ReactNode {
         const { label, icon, tone } = STATUS_PRESENTATION[status];
         const unitIds = joinUnitIds(call, (unit) => unit.status === status);
         return unitIds ? (
-          <Tag key={status} tone={tone} icon={icon} label={`${label} · ${unitIds}`} />
+          <Tag key={status} tone={tone} icon={icon} label={`${unitIds} · ${label}`} />
         ) : null;
       })}
-      {unreachedIds ? <Tag icon={BellOff} label={`Not reached · ${unreachedIds}`} /> : null}
+      {unreachedIds ? <Tag icon={BellOff} label={`${unreachedIds} · Not reached`} /> : null}
     </>
   );
 }

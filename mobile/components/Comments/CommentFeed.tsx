@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { Call } from '@watchlamp/contract/calls';
 import type { CallComment } from '@watchlamp/contract/comments';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useQueuedComments } from '@/api/outbox';
@@ -30,12 +30,15 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
   const styles = useCommentsStyles();
   const [{ autoScroll }, changePrefs] = usePrefs();
   const entries = buildCommentFeed(call.id, comments ?? [], useQueuedComments());
-  const [initialIndex] = useState(entries.length > 0 ? entries.length - 1 : undefined);
-  const { listRef, hasNewComments, showNewComments, handleScroll, handleLayout } = useFeedScroll(
-    call.id,
-    entries.length,
-    autoScroll,
-  );
+  const {
+    listRef,
+    listKey,
+    initialIndex,
+    hasNewComments,
+    showNewComments,
+    handleScroll,
+    handleLayout,
+  } = useFeedScroll(call.id, entries.length, autoScroll);
   useReadMark(call, comments ?? [], comments !== undefined && !hasNewComments);
 
   return (
@@ -57,6 +60,7 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
           />
         </View>
         <FlashList
+          key={listKey}
           ref={listRef}
           testID="comment-list"
           tabIndex={0}

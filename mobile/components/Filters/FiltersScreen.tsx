@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { usePrefs } from '@/api/prefs';
 import { countActiveFilters, toggleId } from '@/models/filters';
@@ -82,11 +81,10 @@ export function FiltersScreen(): ReactNode {
         />
       </OverlapCard>
       <View style={[layoutStyles.fill, layoutStyles.contentColumn]}>
-        <FlashList
+        <FlatList
           data={options}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={

@@ -30,7 +30,6 @@ export function UnitsScreen(): ReactNode {
 
   const shownUnits = (units ?? []).filter((unit) => matchesUnitListFilter(unit, filter, nowMs));
   const rows = sortUnits(shownUnits, nowMs).map((unit) => ({
-    type: 'unit',
     // A new key keeps a unit that moves to the top from dragging the scroll position along.
     key: `${isTimerExpired(unit, nowMs)}:${unit.id}`,
     layoutSignature: `${unit.status} ${unit.currentCallId}`,

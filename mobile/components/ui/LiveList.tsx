@@ -1,6 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useRuntime } from '@/api/context';
 import { findFirstMovedIndex, type LiveRow } from '@/models/rowMovement';
@@ -12,10 +18,12 @@ import { TAP_GUARD_MS, TapBlocker } from './TapGuard';
 import { useHeldValue } from './useHeldValue';
 
 /**
- * FlashList keeps its first visible row in position. With a constant first row, a list that is
+ * The list keeps its first visible row in position. With a constant first row, a list that is
  * scrolled to the top shows a new first call instead of inserting it out of sight.
  */
-const TOP_ROW: LiveRow = { key: 'top', type: 'top', layoutSignature: '' };
+const TOP_ROW: LiveRow = { key: 'top', layoutSignature: '' };
+
+const RENDERED_SCREEN_COUNT = 7;
 
 /** One entry for each recent update: the index from which that update moved rows. */
 type MovementStore = StoreApi<{ movedIndexes: number[] }>;
@@ -50,7 +58,6 @@ export function LiveList<Row extends LiveRow>({
   const [movementStore] = useState<MovementStore>(() =>
     createStore(() => ({ movedIndexes: [] as number[] })),
   );
-  const listRef = useRef<FlashListRef<LiveRow>>(null);
   const previousRowsRef = useRef(rows);
   const firstVisibleKeyRef = useRef<string | undefined>(TOP_ROW.key);
 
@@ -68,18 +75,19 @@ export function LiveList<Row extends LiveRow>({
     }, TAP_GUARD_MS);
   }, [rows, movementStore]);
 
-  function trackFirstVisibleRow(): void {
-    const index = Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0);
-    firstVisibleKeyRef.current = previousRowsRef.current[index]?.key;
-  }
+  // FlatList requires this callback to keep its identity.
+  const trackFirstVisibleRow = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
+    firstVisibleKeyRef.current = viewableItems[0]?.key;
+  }, []);
 
   return (
     <View style={layoutStyles.fill} {...touchHandlers}>
-      <FlashList
-        ref={listRef}
+      <FlatList
+        testID="live-list"
         data={rows}
         keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+        windowSize={RENDERED_SCREEN_COUNT}
         renderItem={({ item, index }) =>
           item === TOP_ROW ? (
             <View style={styles.topRow} />
@@ -89,7 +97,7 @@ export function LiveList<Row extends LiveRow>({
             </MovementGuard>
           )
         }
-        onScroll={trackFirstVisibleRow}
+        onViewableItemsChanged={trackFirstVisibleRow}
         ListFooterComponent={footer}
         refreshControl={<PullToRefresh refresh={liveConnection.refreshBoard} />}
         contentContainerStyle={{ paddingBottom }}
