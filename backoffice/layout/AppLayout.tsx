@@ -1,7 +1,7 @@
 import { AppShell, Box, Burger, Group } from '@mantine/core';
 import { useDisclosure, useMediaQuery } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Outlet } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { useAgencyQuery } from '../api/agency';
 import { QueryContent } from '../components/ui/QueryContent';
 import { Brand } from './Brand';
@@ -57,6 +57,7 @@ export function AppLayout(): ReactNode {
           </Box>
         )}
       </AppShell.Main>
+      <ScrollRestoration getKey={({ pathname }) => pathname} />
     </AppShell>
   );
 }

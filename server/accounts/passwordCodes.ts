@@ -46,7 +46,13 @@ export async function issuePasswordCode(
     })
     .execute();
   const agency = await getAgencySettings(transaction);
-  const content = { to: email, agencyName: agency.name, userId: user.id, code };
+  const content = {
+    to: email,
+    agencyName: agency.name,
+    userId: user.id,
+    code,
+    isLocked: user.lockedAt !== null,
+  };
   return isInvitation ? buildInvitationMail(content) : buildResetMail(content);
 }
 

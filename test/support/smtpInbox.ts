@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 /** Starts a real SMTP server on loopback. It refuses recipients whose address starts with "unknown". */
 export async function startSmtpInbox() {
-  const messages: { to: string; subject: string; code: string }[] = [];
+  const messages: { to: string; subject: string; text: string; code: string }[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -14,7 +14,7 @@ export async function startSmtpInbox() {
     },
     async onData(stream, _session, done) {
       const { to, subject, text } = await simpleParser(stream);
-      messages.push({ to: to.text, subject, code: /Code: (\S+)/.exec(text)[1] });
+      messages.push({ to: to.text, subject, text, code: /Code: (\S+)/.exec(text)[1] });
       done();
     },
   });

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useSecondFactorStatus } from '@/api/account';
 import { Button } from '../ui/Button';
 import { DetailCard } from '../ui/DetailCard';
-import { LabeledValue } from '../ui/LabeledValue';
+import { ActionRow } from './ActionRow';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { EnrollmentSheet, RecoveryCodesSheet, RemoveSecondFactorSheet } from './SecondFactorSheets';
 
@@ -18,7 +18,7 @@ interface SecondFactorRowsProps {
 function SecondFactorRows({ status, onOpen }: SecondFactorRowsProps): ReactNode {
   if (!status.isEnrolled) {
     return (
-      <LabeledValue
+      <ActionRow
         label="Second factor"
         value={status.isRequired ? 'Required at your next sign-in' : 'Off'}
       >
@@ -28,12 +28,12 @@ function SecondFactorRows({ status, onOpen }: SecondFactorRowsProps): ReactNode 
           variant="link"
           onPress={() => onOpen('enrollment')}
         />
-      </LabeledValue>
+      </ActionRow>
     );
   }
   return (
     <>
-      <LabeledValue
+      <ActionRow
         label="Second factor"
         value={status.isRequired ? 'On, as your agency requires' : 'On'}
       >
@@ -43,15 +43,15 @@ function SecondFactorRows({ status, onOpen }: SecondFactorRowsProps): ReactNode 
           variant="link"
           onPress={() => onOpen('enrollment')}
         />
-      </LabeledValue>
-      <LabeledValue label="Recovery codes" value={`${status.recoveryCodeCount} unused`}>
+      </ActionRow>
+      <ActionRow label="Recovery codes" value={`${status.recoveryCodeCount} unused`}>
         <Button
           label="Replace"
           accessibilityLabel="Replace recovery codes"
           variant="link"
           onPress={() => onOpen('recoveryCodes')}
         />
-      </LabeledValue>
+      </ActionRow>
       {!status.isRequired && (
         <Button
           label="Turn off second factor"
@@ -73,10 +73,7 @@ export function AccountSecurity(): ReactNode {
       {status ? (
         <SecondFactorRows status={status} onOpen={setOpenSheet} />
       ) : (
-        <LabeledValue
-          label="Second factor"
-          value={isFetching ? 'Checking…' : 'Could not be checked'}
-        >
+        <ActionRow label="Second factor" value={isFetching ? 'Checking…' : 'Could not be checked'}>
           <Button
             label="Check"
             accessibilityLabel="Check second factor"
@@ -84,9 +81,13 @@ export function AccountSecurity(): ReactNode {
             isBusy={isFetching}
             onPress={() => void refetch()}
           />
-        </LabeledValue>
+        </ActionRow>
       )}
-      <Button label="Change password" variant="neutral" onPress={() => setOpenSheet('password')} />
+      <Button
+        label="Change password"
+        variant="secondary"
+        onPress={() => setOpenSheet('password')}
+      />
       {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
       {openSheet === 'enrollment' && <EnrollmentSheet onClose={closeSheet} />}
       {openSheet === 'recoveryCodes' && <RecoveryCodesSheet onClose={closeSheet} />}

@@ -56,7 +56,7 @@ export function EnrollmentForm({ enrollment, request, onSubmit }: EnrollmentForm
           copiedText={enrollment.secret}
         />
         <Button
-          label={isQrCodeShown ? 'Hide QR code' : 'Show QR code for another device'}
+          label={isQrCodeShown ? 'Hide QR code' : 'Show QR code'}
           icon={QrCodeIcon}
           variant="link"
           onPress={() => setIsQrCodeShown(!isQrCodeShown)}

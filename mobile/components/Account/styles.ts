@@ -2,6 +2,13 @@ import { createStylesHook } from '@/styles/appearance';
 import { RADIUS, SPACING } from '@/styles/theme';
 
 export const useAccountStyles = createStylesHook(({ colors }) => ({
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  actionRowText: { flexGrow: 1, flexShrink: 1 },
   secret: {
     flexDirection: 'row',
     alignItems: 'flex-start',

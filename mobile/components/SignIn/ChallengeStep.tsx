@@ -42,7 +42,7 @@ function SecondFactorStep({ request, onAnswer }: StepProps): ReactNode {
       />
       <Button
         label={isRecovery ? 'Use the authenticator app' : 'Use a recovery code'}
-        variant="neutral"
+        variant="secondary"
         isDisabled={request.isPending}
         onPress={toggleKind}
       />

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 import { issuePasswordCode } from '@watchlamp/server/accounts/passwordCodes';
 import { getUserForUpdate } from '@watchlamp/server/accounts/users';
 import { enrollSecondFactor, generateTotpCode } from '../../support/authenticator';
@@ -69,4 +69,24 @@ test('without mail, "Forgot password" points to the administrator', async ({ app
   await app.getButton('Email me a code').click();
 
   await expect(app.getText('An administrator can set a temporary password')).toBeVisible();
+});
+
+test('a reply that arrives after a change of server starts no session', async ({
+  app,
+  server,
+  network,
+}) => {
+  const heldRoutes: Route[] = [];
+  await app.page.route(`${network.url}/auth/login`, (route) => void heldRoutes.push(route));
+  await server.addUser('chen');
+  await app.submitCredentials('diaz');
+  await app.getButton('Change server').click();
+  await app.addServer(server.url, 'Second server');
+  await expect(app.getField('User ID')).toBeVisible();
+
+  await heldRoutes[0].continue();
+  await app.submitCredentials('chen');
+
+  await app.openTab('Settings');
+  await expect(app.getText('Officer chen')).toBeVisible();
 });

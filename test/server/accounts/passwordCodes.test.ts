@@ -33,14 +33,12 @@ function requestCode(server: TestServer, userId: string) {
 }
 
 function redeemCode(server: TestServer, code: string, overrides = {}) {
-  return server
-    .createClient()
-    .post('/auth/password/reset', {
-      userId: 'diaz',
-      code,
-      newPassword: NEW_PASSWORD,
-      ...overrides,
-    });
+  return server.createClient().post('/auth/password/reset', {
+    userId: 'diaz',
+    code,
+    newPassword: NEW_PASSWORD,
+    ...overrides,
+  });
 }
 
 test('an invited user sets a password with the mailed code', async ({ server, inbox }) => {
@@ -162,4 +160,13 @@ test('the administrator is told when the relay refuses the mail', async ({ serve
   await server.addUser('diaz', { email: 'unknown@example.org' });
 
   expect((await sendCodeAsAdministrator(server)).body.error.message).toContain('No such mailbox');
+});
+
+test('the reset mail tells a locked user about the lock', async ({ server, inbox }) => {
+  await server.addUser('diaz', { email });
+  await failLogins(server, 'diaz', 5);
+
+  await sendCodeAsAdministrator(server);
+
+  expect(inbox.messages[0].text).toContain('Ask an administrator to unlock it');
 });
