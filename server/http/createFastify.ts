@@ -56,6 +56,22 @@ function configureBodyHandling(server: FastifyInstance): void {
   server.setSerializerCompiler(() => (reply: unknown) => JSON.stringify(reply));
 }
 
+/** The query parser keeps an undecodable value as typed, so a search for it would find nothing. */
+function registerQueryEncodingCheck(server: FastifyInstance): void {
+  server.addHook('preValidation', (request, _reply, done) => {
+    try {
+      decodeURIComponent(request.url);
+    } catch {
+      throw new RequestError(
+        400,
+        'invalid_request',
+        'The query string is not percent-encoded UTF-8',
+      );
+    }
+    done();
+  });
+}
+
 export async function createFastify(context: ServerContext): Promise<FastifyInstance> {
   const server: FastifyInstance = fastify({
     https: readTlsOptions(context.config),
@@ -71,6 +87,7 @@ export async function createFastify(context: ServerContext): Promise<FastifyInst
   });
   server.decorateRequest('caller', null);
   configureBodyHandling(server);
+  registerQueryEncodingCheck(server);
   server.setErrorHandler((error, request, reply) => handleError(context, error, request, reply));
   server.setNotFoundHandler((request, reply) => {
     const [path] = request.url.split('?');

@@ -7,12 +7,17 @@ const LAST_USED_RESOLUTION_MS = 1000;
 
 export interface LinkCaller {
   kind: 'link';
+  keyId: string;
   keyName: string;
 }
 
 /** A key has 256 random bits, so a fast hash is enough to protect it at rest. */
 function hashLinkKey(key: string): string {
   return hash('sha256', key);
+}
+
+function createInvalidKeyError(): RequestError {
+  return new RequestError(401, 'invalid_link_key', 'The link key is unknown or revoked');
 }
 
 export async function createLinkKey(
@@ -40,9 +45,7 @@ export async function authenticateLinkKey(
     .select(['id', 'name', 'lastUsedAt'])
     .where('keyHash', '=', hashLinkKey(key))
     .where('revokedAt', 'is', null)
-    .executeTakeFirstOrThrow(
-      () => new RequestError(401, 'invalid_link_key', 'The link key is unknown or revoked'),
-    );
+    .executeTakeFirstOrThrow(() => createInvalidKeyError());
   // A `lastUsedAt` in the future, left by a clock that was set back, would hide a later silence.
   if (!lastUsedAt || Math.abs(now.getTime() - Date.parse(lastUsedAt)) >= LAST_USED_RESOLUTION_MS) {
     await database
@@ -51,7 +54,16 @@ export async function authenticateLinkKey(
       .where('id', '=', id)
       .execute();
   }
-  return { kind: 'link', keyName: name };
+  return { kind: 'link', keyId: id, keyName: name };
+}
+
+export async function assertLinkKeyActive(database: Database, keyId: string): Promise<void> {
+  await database
+    .selectFrom('linkKeys')
+    .select('id')
+    .where('id', '=', keyId)
+    .where('revokedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => createInvalidKeyError());
 }
 
 export async function getLinkLastHeardAt(database: Database): Promise<string | null> {

@@ -12,6 +12,7 @@ import { RequestError } from '../http/requestError';
 import { defineRoute, type Route } from '../http/route';
 import { applyLinkChanges } from './applyLinkChanges';
 import { waitForFieldActions } from './fieldActions';
+import { assertLinkKeyActive } from './keys';
 
 function checkItemCount(
   request: FastifyRequest,
@@ -54,12 +55,16 @@ export function createLinkRoutes(context: ServerContext): Route[] {
       audit: { none: 'Polled continuously, and each action was audited when it was done' },
       query: actionsQuerySchema,
       reply: actionsReplySchema,
-      handle: ({ query, request }) =>
-        waitForFieldActions(context, {
+      async handle({ caller, query, request }) {
+        const reply = await waitForFieldActions(context, {
           cursor: query.after,
           timeoutMs: query.wait * 1000,
           requestSignal: request.signal,
-        }),
+        });
+        // The key may have been revoked during the wait.
+        await assertLinkKeyActive(context.database, caller.keyId);
+        return reply;
+      },
     }),
   ];
 }

@@ -3,10 +3,10 @@ import { listExpectedCards, type ExpectedBoard } from './expectedBoard';
 
 const STATUS_LABELS = { dispatched: 'Dispatched', enroute: 'En route', onscene: 'On scene' };
 
-/** Splits each tag such as "En route · E1, T2" into one entry per unit. */
+/** Splits each tag such as "E1, T2 · En route" into one entry per unit. */
 function parseUnitTags(lines: string[]) {
   return lines.flatMap((line) => {
-    const [label, unitIds] = line.split(' · ');
+    const [unitIds, label] = line.split(' · ');
     if (!Object.values(STATUS_LABELS).includes(label)) return [];
     return unitIds.split(', ').map((unitId) => `${unitId}: ${label}`);
   });
@@ -14,16 +14,14 @@ function parseUnitTags(lines: string[]) {
 
 /** Rows are sorted by position, because the list recycles its elements in any order. */
 export async function readScreenRows(page: Page) {
-  const rows = await page
-    .getByTestId(/^call-(card|section)-/)
-    .evaluateAll((elements) =>
-      (elements as HTMLElement[])
-        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
-        .map((element) => ({
-          testId: element.dataset.testid!,
-          lines: element.innerText.split('\n'),
-        })),
-    );
+  const rows = await page.getByTestId(/^call-(card|section)-/).evaluateAll((elements) =>
+    (elements as HTMLElement[])
+      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+      .map((element) => ({
+        testId: element.dataset.testid!,
+        lines: element.innerText.split('\n'),
+      })),
+  );
   return rows.map(({ testId, lines }) => {
     if (testId.startsWith('call-section-')) return testId;
     const [nature, , address, numberAndZone, priority] = lines;

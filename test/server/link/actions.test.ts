@@ -89,6 +89,19 @@ test('a long poll returns an action that is recorded while it waits', async ({ s
   expect(getActionIds(await reply)).toEqual(['a']);
 });
 
+test('a long poll whose key is revoked while it waits gets no action', async ({ server }) => {
+  const { reply } = await startLongPoll(server);
+  const refusal = expect(reply).rejects.toThrow('returned 401');
+
+  await server.database
+    .updateTable('linkKeys')
+    .set({ revokedAt: server.clock.getNow().toISOString() })
+    .execute();
+  await recordCommentActions(server, ['a']);
+
+  await refusal;
+});
+
 test('a long poll that times out returns the cursor that it was given', async ({ server }) => {
   await recordCommentActions(server, ['a']);
   const { cursor } = await server.link.getActions();
@@ -139,9 +152,10 @@ test('a cursor from before a restore is refused even after new actions pass it',
 
 test.for([
   ['after=yesterday', /^after: /],
+  ['after=%D1', /not percent-encoded UTF-8/],
   ['wait=51', /^wait: /],
   ['wait=soon', /^wait: /],
-])('the query %s is refused by name', async ([query, expectedMessage], { server }) => {
+])('the query %s is refused with its cause', async ([query, expectedMessage], { server }) => {
   const reply = await server.createClient(server.linkKey).get(`/link/actions?${query}`);
 
   expect(reply.status).toBe(400);
