@@ -2,7 +2,7 @@ import { readDataRows } from './csv/openTable';
 import type { ImportPlan } from './importPlan';
 import { getFieldCells } from './rowConverter';
 import { createDateOrderCheck } from './values/dateOrderCheck';
-import { joinDateCells } from './values/valueReaders';
+import { DATE_TYPES, joinDateCells } from './values/valueReaders';
 
 /**
  * Reads the whole file before anything is loaded, and throws for a problem that casts doubt on
@@ -13,8 +13,7 @@ export async function checkFile(
   onBytesRead: (bytesRead: number) => Promise<void>,
 ): Promise<void> {
   const dateMatches = matches.filter(
-    ({ field, columnIndexes }) =>
-      ['date', 'instant'].includes(field.type) && columnIndexes.length > 0,
+    ({ field, columnIndexes }) => DATE_TYPES.includes(field.type) && columnIndexes.length > 0,
   );
   const dateOrderCheck = createDateOrderCheck();
   for await (const { rows, bytesRead } of readDataRows(table)) {

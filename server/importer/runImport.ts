@@ -1,7 +1,6 @@
 import type { ImportProgress } from '@watchlamp/contract/import';
 import { writeAuditEntry, type Actor } from '../audit/auditLog';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/schema';
 import { getAuditSubject } from './auditSubject';
 import { checkFile } from './checkFile';
 import { assertMatchesComplete } from './columns/matchProblems';

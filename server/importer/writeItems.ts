@@ -92,7 +92,10 @@ export async function writeItems(
 /** Without this, searches are planned for the table's old size until autovacuum reaches it. */
 export async function analyzeTables(database: Database, kind: ImportKind): Promise<void> {
   const tableNames = kind === 'persons' ? [kind, 'alternateNames', 'nameSignatures'] : [kind];
-  await sql`analyze (skip_locked) ${sql.join(tableNames.map((name) => sql.table(name)))}`.execute(
-    database,
-  );
+  const tables = sql.join(tableNames.map((name) => sql.table(name)));
+  await database.transaction().execute(async (transaction) => {
+    // The timeout that suits a request would report a complete import as failed.
+    await sql`set local statement_timeout = 0`.execute(transaction);
+    await sql`analyze (skip_locked) ${tables}`.execute(transaction);
+  });
 }

@@ -50,7 +50,7 @@ export const ADDRESS_FIELD = defineField(
   ['block'],
 );
 
-export const ACTIVE_UNTIL_FIELD = defineField('activeUntil', 'Active until', 'date', [
+export const ACTIVE_UNTIL_FIELD = defineField('activeUntil', 'Active until', 'endDate', [
   'expires',
   'expires on',
   'expires at',

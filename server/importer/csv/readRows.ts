@@ -37,15 +37,19 @@ function createUnclosedQuoteError(line: number): ImportError {
   );
 }
 
+function createLongRowError(line: number): ImportError {
+  const limit = MAX_ROW_CHARACTERS.toLocaleString('en-US');
+  return new ImportError(
+    'row_too_long',
+    `The row on line ${line} is longer than ${limit} characters. ` +
+      'Look for a quotation mark (") that is not closed.',
+  );
+}
+
 function toImportError(error: Error, line: number): Error {
   if (!(error instanceof CsvError)) return error;
   if (error.code === 'CSV_QUOTE_NOT_CLOSED') return createUnclosedQuoteError(line);
-  const cause =
-    error.code === 'CSV_MAX_RECORD_SIZE'
-      ? `it is longer than ${MAX_ROW_CHARACTERS.toLocaleString('en-US')} characters. ` +
-        'Look for a quotation mark (") that is not closed.'
-      : error.message;
-  return new ImportError('unreadable_row', `The row on line ${line} cannot be read: ${cause}`);
+  return new ImportError('unreadable_row', `Line ${line} cannot be read: ${error.message}`);
 }
 
 /** Also removes what copying and fixed-width exports leave: no-break spaces and NUL padding. */
@@ -89,7 +93,6 @@ export async function* readRows(source: CsvSource): AsyncGenerator<RowChunk> {
     raw: true,
     relax_quotes: true,
     relax_column_count: true,
-    max_record_size: MAX_ROW_CHARACTERS,
   });
   const records: ParsedRecord[] = [];
   parser.on('data', (record: ParsedRecord) => records.push(record));
@@ -118,10 +121,14 @@ export async function* readRows(source: CsvSource): AsyncGenerator<RowChunk> {
   }
 
   let bytesRead = 0;
+  // The parser's `max_record_size` ignores delimiters, so it would not bound a row of empty cells.
+  let unfinishedRowLength = 0;
   for await (const chunk of decodeFile(source.path, source.encoding)) {
     bytesRead = chunk.bytesRead;
     await new Promise((resolve) => parser.write(chunk.text, resolve));
+    unfinishedRowLength = records.length > 0 ? 0 : unfinishedRowLength + chunk.text.length;
     yield* drainParser(bytesRead);
+    if (unfinishedRowLength > MAX_ROW_CHARACTERS) throw createLongRowError(nextLine);
   }
   await new Promise((resolve) => parser.once('close', resolve).end());
   yield* drainParser(bytesRead);

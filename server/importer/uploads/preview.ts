@@ -5,6 +5,7 @@ import { describeMatchProblem, getColumnNames } from '../columns/matchProblems';
 import { isLayoutRow } from '../csv/rowShape';
 import type { ImportPlan } from '../importPlan';
 import { createRowConverter } from '../rowConverter';
+import { DATE_TYPES } from '../values/valueReaders';
 
 const PREVIEW_ROW_COUNT = 8;
 const MAX_PREVIEW_TEXT_LENGTH = 200;
@@ -13,9 +14,9 @@ const MAX_PREVIEW_TEXT_LENGTH = 200;
 function formatValue(value: unknown, field: ImportField, timeZone: string): string {
   if (value === null || value === undefined) return '';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (field.type === 'instant' || field.type === 'date') {
+  if (DATE_TYPES.includes(field.type)) {
     const localTime = DateTime.fromISO(String(value), { zone: timeZone, locale: 'en-US' });
-    return localTime.toFormat(field.type === 'date' ? 'MMM d, yyyy' : 'MMM d, yyyy HH:mm ZZZZ');
+    return localTime.toFormat(field.type === 'instant' ? 'MMM d, yyyy HH:mm ZZZZ' : 'MMM d, yyyy');
   }
   const text = Array.isArray(value) ? value.join('; ') : String(value);
   return text.slice(0, MAX_PREVIEW_TEXT_LENGTH);
@@ -29,7 +30,7 @@ export function buildPreview(plan: ImportPlan): ImportPreview {
     columnIndexes.length > 0 ? [field.type] : [],
   );
   return {
-    hasDates: types.includes('date') || types.includes('instant'),
+    hasDates: types.some((type) => DATE_TYPES.includes(type)),
     hasTimes: types.includes('instant'),
     columns: table.columnNames.map((name, index) => {
       const example = dataRows.find(({ cells }) => cells[index])?.cells[index] ?? '';

@@ -17,6 +17,8 @@ const EXPORT_MARKERS: ReadonlySet<string> = new Set([
 /** Where only a date, a number or a choice is valid, more spellings can only mean "no value". */
 const TYPED_MARKER = /^(?:null|n\/?a|nan|nat|none|unk|unknown|-+|\?)$/i;
 const ZERO_DATE = /^0[0\s/:.-]*$/;
+/** Day zero of spreadsheets, SQL Server and Unix, which exports write for an empty date. */
+const PLACEHOLDER_DATES = ['1899-12-30', '1899-12-31', '1900-01-01', '1969-12-31', '1970-01-01'];
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
 /** Exports wrap a value as `="0012"` to keep a spreadsheet from dropping its zeros. */
 const TEXT_FORMULA = /^="(.*)"$/;
@@ -27,6 +29,7 @@ export type ValueType =
   | 'identifier'
   | 'plate'
   | 'date'
+  | 'endDate'
   | 'instant'
   | 'year'
   | 'boolean'
@@ -34,6 +37,8 @@ export type ValueType =
   | 'warningKind'
   | 'aliases'
   | 'permissions';
+
+export const DATE_TYPES: ValueType[] = ['date', 'endDate', 'instant'];
 
 /** Takes the cells of a field's columns. Returns null for no value. */
 export type ValueReader = (cells: string[]) => Value | InvalidValue | null;
@@ -115,14 +120,25 @@ function readPermissions(cells: string[]): string[] | InvalidValue {
 }
 
 export function createValueReaders(dateReader: DateReader): Record<ValueType, ValueReader> {
+  function parseDate(text: string): string | InvalidValue | null {
+    return ZERO_DATE.test(text) ? null : dateReader.readDate(text);
+  }
+
+  function parseEndDate(text: string): string | InvalidValue | null {
+    const date = parseDate(text);
+    if (typeof date !== 'string' || !PLACEHOLDER_DATES.includes(date)) return date;
+    return new InvalidValue(
+      'looks like a placeholder, and would hide the warning as expired; leave it empty for no end date',
+    );
+  }
+
   return {
     text: createReader(hasText, (text) => text),
     surname: createReader(hasTextOrNullWord, (text) => text),
     identifier: createReader(hasText, parseIdentifier),
     plate: createReader(hasTextOrNullWord, parseIdentifier),
-    date: createReader(hasTypedValue, (text) =>
-      ZERO_DATE.test(text) ? null : dateReader.readDate(text),
-    ),
+    date: createReader(hasTypedValue, parseDate),
+    endDate: createReader(hasTypedValue, parseEndDate),
     instant: createReader(hasTypedValue, (text) =>
       ZERO_DATE.test(text) ? null : dateReader.readInstant(text),
     ),

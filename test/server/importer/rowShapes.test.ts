@@ -73,12 +73,15 @@ test('does not take multi-line prose with commas for several rows', async ({ imp
   expect(await importer.listRows('persons')).toMatchObject([{ description }]);
 });
 
-test('stops at a row over the length limit', async ({ importer }) => {
-  const content = joinLines(HEADER, '1,Lee,', `2,Cole,${'x'.repeat(1_100_000)}`);
-  await expect(importer.importFile('persons', content)).rejects.toThrow(
-    /line 3 .* longer than 1,000,000/,
-  );
-});
+test.for(['x', ','])(
+  'stops at a row of %j over the length limit',
+  async (character, { importer }) => {
+    const content = joinLines(HEADER, '1,Lee,', `2,Cole,${character.repeat(1_100_000)}`);
+    await expect(importer.importFile('persons', content)).rejects.toThrow(
+      /line 3 .* longer than 1,000,000/,
+    );
+  },
+);
 
 test('does not take a person named Page for a footer', async ({ importer }) => {
   const { counts } = await importer.importFile('persons', joinLines('lastName,id', 'Page,1'));

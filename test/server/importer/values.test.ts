@@ -48,9 +48,21 @@ test('refuses a two-digit vehicle year', async ({ importer }) => {
   expect(refusals).toEqual([{ line: 2, cause: 'year: "26" is not a four-digit year' }]);
 });
 
-test.for(['Pe\uFFFDa', 'PeÃ±a', 'PEÃ‘A', 'Oâ€™Brien'])('refuses the garbled name %s', async (name, { importer }) => {
-  const { refusals } = await importer.importFile('persons', joinLines(HEADER, `1,${name},`));
-  expect(refusals[0].cause).toContain('lost a character to a wrong encoding');
+test.for(['Pe\uFFFDa', 'PeÃ±a', 'PEÃ‘A', 'Oâ€™Brien'])(
+  'refuses the garbled name %s',
+  async (name, { importer }) => {
+    const { refusals } = await importer.importFile('persons', joinLines(HEADER, `1,${name},`));
+    expect(refusals[0].cause).toContain('lost a character to a wrong encoding');
+  },
+);
+
+test('refuses a placeholder end date that would hide a warrant', async ({ importer }) => {
+  const content = joinLines(
+    'id,recordType,recordId,kind,text,Expires',
+    'W1,person,1,warrant,FTA,1900-01-01 00:00:00.000',
+  );
+  const { refusals } = await importer.importFile('warnings', content);
+  expect(refusals[0].cause).toContain('would hide the warning as expired');
 });
 
 test('applies the link’s length limits', async ({ importer }) => {
