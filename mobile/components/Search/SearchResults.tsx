@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { RecordReference } from '@watchlamp/contract/records';
 import { MAX_SEARCH_RESULT_COUNT, type SearchReply } from '@watchlamp/contract/search';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/styles/theme';
 import { RefreshFailedNotice } from '../Records/RefreshFailedNotice';
 import { AppText } from '../ui/AppText';
@@ -40,11 +39,9 @@ export function SearchResults({ search, selectedId, onOpenRecord }: SearchResult
 
   const firstSimilarIndex = data.results.findIndex(({ match }) => match === 'similar');
   return (
-    <FlashList
+    <FlatList
       data={data.results}
       keyExtractor={(result) => result.id}
-      // A refresh can put a newly wanted record first, where it must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
           {error && (

@@ -46,10 +46,12 @@ async function listCandidateRows(
   type: SearchableType,
   { tier, condition, limit }: { tier: SearchTier; condition: Condition; limit: number },
 ): Promise<CandidateRow[]> {
+  // `limit 1` forces one index lookup per candidate. With a plain join, a low row estimate for a
+  // pattern makes the planner scan the whole table once per candidate.
   const { rows } = await sql<CandidateRow>`
     select record.*, distance
     from (select * from (${tier.candidates}) as candidate where ${condition} limit ${limit}) as best
-    join (${selectRecords(type)}) as record using (id)
+    cross join lateral (${selectRecords(type)} where id = best.id limit 1) as record
   `.execute(database);
   return rows;
 }
