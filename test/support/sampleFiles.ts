@@ -3,7 +3,6 @@ import sharp from 'sharp';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** The shape that Playwright's file chooser accepts. */
 export interface SampleFile {
   name: string;
   mimeType: string;
