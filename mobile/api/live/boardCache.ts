@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import type { Agency } from '@watchlamp/contract/agency';
 import type { BoardEvent, Heartbeat } from '@watchlamp/contract/events';
 import type { Permission } from '@watchlamp/contract/users';
@@ -22,8 +22,9 @@ export interface BoardCache {
   hasGap(revision: number): boolean;
   /** Whether something on screen is outdated with no request under way to update it. */
   needsSnapshot(heartbeat: Heartbeat): boolean;
-  /** Whether an open call is showing older data while its request is under way. */
-  isAwaitingDetail(): boolean;
+  /** Whether an open call shows data from before `revision`, even if a request is under way. */
+  hasStaleDetail(revision: number): boolean;
+  subscribeToDetailReplies(listener: () => void): void;
   /** Fetches everything that is on screen. Rejects unless all of it arrived. */
   fetchSnapshots(): Promise<void>;
 }
@@ -32,10 +33,19 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
   const queryCache = queryClient.getQueryCache();
 
   /** A refused detail, such as that of a removed call, shows its own error and is not retried. */
+  function isOpenDetail(query: Query): boolean {
+    return (
+      matchQuery({ queryKey: DETAIL_KEY, type: 'active' }, query) && !isRefusal(query.state.error)
+    );
+  }
+
   function findOpenDetails(): Query[] {
-    return queryCache
-      .findAll({ queryKey: DETAIL_KEY, type: 'active' })
-      .filter((query) => !isRefusal(query.state.error));
+    return queryCache.getAll().filter(isOpenDetail);
+  }
+
+  function hasMissedEvent({ state }: Query, revision: number): boolean {
+    const detail = state.data as CachedDetail | undefined;
+    return detail !== undefined && detail.revision < revision;
   }
 
   function isOutdated({ state }: Query): boolean {
@@ -60,8 +70,8 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
   // Letting that request finish keeps a busy call from restarting it forever.
   queryCache.subscribe((cacheEvent) => {
     if (cacheEvent.type !== 'updated' || cacheEvent.action.type !== 'success') return;
-    const query = findOpenDetails().find((openQuery) => openQuery === cacheEvent.query);
-    if (query && isOutdated(query) && !isFetching(query)) {
+    const { query } = cacheEvent;
+    if (isOpenDetail(query) && isOutdated(query) && !isFetching(query)) {
       void queryClient.invalidateQueries({ queryKey: query.queryKey });
     }
   });
@@ -91,8 +101,14 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
       hasGap(revision) ||
       (queryClient.getQueryData<Agency>(AGENCY_KEY)?.version ?? -1) < agencyVersion ||
       findOpenDetails().some((query) => isOutdated(query) && !isFetching(query)),
-    isAwaitingDetail: () =>
-      findOpenDetails().some((query) => isOutdated(query) && isFetching(query)),
+    hasStaleDetail: (revision) =>
+      findOpenDetails().some((query) => isOutdated(query) || hasMissedEvent(query, revision)),
+    subscribeToDetailReplies(listener) {
+      queryCache.subscribe((cacheEvent) => {
+        if (cacheEvent.type !== 'updated' || cacheEvent.action.type !== 'success') return;
+        if (!cacheEvent.action.manual && isOpenDetail(cacheEvent.query)) listener();
+      });
+    },
     async fetchSnapshots() {
       // A request that began before the socket subscribed could miss events, so it is not reused.
       for (const queryKey of [SNAPSHOT_KEY, AGENCY_KEY])

@@ -11,7 +11,8 @@ import { HEARTBEAT_TIMEOUT_MS } from './reconnectingSocket';
 /** Decides when the cache needs a fresh snapshot, and when it may be presented as live. */
 export interface BoardSync {
   handleEvent(event: BoardEvent): void;
-  handleHeartbeat(heartbeat: Heartbeat): void;
+  /** `lagMs` is how old the heartbeat already is on arrival. */
+  handleHeartbeat(heartbeat: Heartbeat, lagMs: number): void;
   handleDisconnect(status: Exclude<ConnectionState['status'], 'live'>): void;
   /** The one recovery path: after a reconnect, on return to the foreground and on a gap. */
   resynchronize(): Promise<void>;
@@ -40,6 +41,7 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
   function renewLiveStatus(heartbeat: Heartbeat): void {
     const nowMs = serverClock.getNowMs();
     const heartbeatAgeMs = Math.max(0, nowMs - Date.parse(heartbeat.serverTime));
+    if (heartbeatAgeMs >= HEARTBEAT_TIMEOUT_MS || cache.hasStaleDetail(lastRevision)) return;
     clearTimeout(staleTimer);
     staleTimer = setTimeout(markOffline, HEARTBEAT_TIMEOUT_MS - heartbeatAgeMs);
     connectionStore.setState({
@@ -71,6 +73,11 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
     }
   }
 
+  // A stale detail holds up the renewal, which need not then wait for another heartbeat.
+  cache.subscribeToDetailReplies(() => {
+    if (snapshotState === 'received' && lastHeartbeat) renewLiveStatus(lastHeartbeat);
+  });
+
   return {
     resynchronize,
     handleEvent(event) {
@@ -78,13 +85,13 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
       cache.applyEvent(event);
       if (snapshotState === 'received' && cache.hasGap(lastRevision)) void resynchronize();
     },
-    handleHeartbeat(heartbeat) {
+    handleHeartbeat(heartbeat, lagMs) {
       lastHeartbeat = heartbeat;
       lastRevision = heartbeat.revision;
-      serverClock.setOffsetMs(Date.parse(heartbeat.serverTime) - services.getNowMs());
+      serverClock.setOffsetMs(Date.parse(heartbeat.serverTime) + lagMs - services.getNowMs());
       if (snapshotState === 'fetching') return;
       if (snapshotState === 'required' || cache.needsSnapshot(heartbeat)) void resynchronize();
-      else if (!cache.isAwaitingDetail()) renewLiveStatus(heartbeat);
+      else renewLiveStatus(heartbeat);
     },
     handleDisconnect(status) {
       requestNumber++;

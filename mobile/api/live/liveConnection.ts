@@ -1,3 +1,4 @@
+import { HEARTBEAT_INTERVAL_MS, type Heartbeat } from '@watchlamp/contract/events';
 import { sessionEndReasonSchema } from '@watchlamp/contract/sessions';
 import type { User } from '@watchlamp/contract/users';
 import type { SessionScope } from '../scopes';
@@ -40,6 +41,13 @@ export function startLiveConnection(scope: SessionScope, queries: BoardQueries):
     cache.applyPermissions(user.permissions);
   }
 
+  function handleHeartbeat(heartbeat: Heartbeat): void {
+    const lagMs = lagMonitor.measureLagMs(heartbeat, services.getNowMs());
+    if (lagMs <= HEARTBEAT_INTERVAL_MS) return sync.handleHeartbeat(heartbeat, lagMs);
+    disconnect('offline');
+    socket.connect();
+  }
+
   function handleMessage(name: string, payload: unknown): void {
     const message = parseServerMessage(name, payload);
     if (message === null) return;
@@ -49,11 +57,7 @@ export function startLiveConnection(scope: SessionScope, queries: BoardQueries):
       case 'user:updated':
         return handleUserUpdate(message.payload.user);
       case 'heartbeat':
-        if (lagMonitor.isLagging(message.payload, services.getNowMs())) {
-          disconnect('offline');
-          return socket.connect();
-        }
-        return sync.handleHeartbeat(message.payload);
+        return handleHeartbeat(message.payload);
       default:
         return sync.handleEvent(message);
     }

@@ -42,9 +42,10 @@ export async function restoreSavedBoard(scope: SessionScope): Promise<void> {
     const data = await readSavedFile<unknown>(scope, fileName, schema);
     if (data) scope.queryClient.setQueryData(queryKey, data);
   }
-  for (const detail of (await readSavedFile(scope, 'details', z.array(fetchedDetailSchema))) ??
-    []) {
-    scope.queryClient.setQueryData(getDetailKey(detail.call.id), detail);
+  const details = await readSavedFile(scope, 'details', z.array(fetchedDetailSchema));
+  for (const detail of details ?? []) {
+    // It was saved without its restricted data, so it is outdated whatever its version.
+    scope.queryClient.setQueryData(getDetailKey(detail.call.id), { ...detail, fetchedVersion: -1 });
   }
 }
 

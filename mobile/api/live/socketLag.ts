@@ -1,7 +1,7 @@
-import { HEARTBEAT_INTERVAL_MS, type Heartbeat } from '@watchlamp/contract/events';
+import type { Heartbeat } from '@watchlamp/contract/events';
 
 export interface SocketLagMonitor {
-  isLagging(heartbeat: Heartbeat, deviceNowMs: number): boolean;
+  measureLagMs(heartbeat: Heartbeat, deviceNowMs: number): number;
   /** Call it whenever the socket closes. */
   reset(): void;
 }
@@ -13,10 +13,10 @@ export interface SocketLagMonitor {
 export function createSocketLagMonitor(): SocketLagMonitor {
   let minimumTransitMs = Infinity;
   return {
-    isLagging(heartbeat, deviceNowMs) {
+    measureLagMs(heartbeat, deviceNowMs) {
       const transitMs = deviceNowMs - Date.parse(heartbeat.serverTime);
       minimumTransitMs = Math.min(minimumTransitMs, transitMs);
-      return transitMs - minimumTransitMs > HEARTBEAT_INTERVAL_MS;
+      return transitMs - minimumTransitMs;
     },
     reset() {
       minimumTransitMs = Infinity;
