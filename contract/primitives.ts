@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const MAX_ID_LENGTH = 100;
 export const MAX_LABEL_LENGTH = 300;
 export const MAX_LONG_TEXT_LENGTH = 100_000;
+/** ISO 8601 allows any number of fractional digits, and PostgreSQL does not. */
+export const MAX_INSTANT_LENGTH = 40;
 
 const MIN_YEAR = 1800;
 const MAX_YEAR = 9998;
@@ -37,6 +39,7 @@ export const longTextSchema = createRequiredTextSchema(MAX_LONG_TEXT_LENGTH);
 
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Must be an ISO 8601 instant with an offset', abort: true })
+  .max(MAX_INSTANT_LENGTH, `Must be at most ${MAX_INSTANT_LENGTH} characters`)
   .refine(
     (instant) => readYear(instant) >= MIN_YEAR && readYear(instant) <= MAX_YEAR,
     `Year must be between ${MIN_YEAR} and ${MAX_YEAR}`,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, labelSchema } from '../primitives';
+import { idSchema, labelSchema, MAX_INSTANT_LENGTH } from '../primitives';
 import { userIdSchema } from '../users';
 
 export const AUDIT_PAGE_SIZE = 50;
@@ -7,6 +7,7 @@ export const AUDIT_PAGE_SIZE = 50;
 /** Without an offset, the time is in the agency's time zone. */
 const auditTimeSchema = z.iso
   .datetime({ offset: true, local: true, error: 'Must be an ISO 8601 date and time', abort: true })
+  .max(MAX_INSTANT_LENGTH, `Must be at most ${MAX_INSTANT_LENGTH} characters`)
   .regex(/^[12]/, 'Year must be between 1000 and 2999');
 
 export const auditFilterSchema = z
