@@ -3,7 +3,7 @@ import { listenForNotifications, sendNotification } from '@watchlamp/server/data
 import { createLogger } from '@watchlamp/server/operations/logger';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { startDatabaseProxy } from '../../support/databaseProxy';
+import { startDatabaseProxy } from '../../support/tcpProxy';
 import { createTemporaryDatabase } from '../../support/temporaryResources';
 
 const QUERY_TIMEOUT_MS = 2000;
@@ -20,6 +20,7 @@ async function getBackendId(database) {
 
 test('a stalled pool connection fails its transaction and is replaced', async () => {
   const proxy = await startDatabaseProxy(await createTemporaryDatabase());
+  onTestFinished(proxy.close);
   const database = connectPool(proxy.url);
   let stalledBackendId;
 
@@ -44,6 +45,7 @@ test.for(['stallConnections', 'destroyConnections'])(
   async (fault) => {
     const databaseUrl = await createTemporaryDatabase();
     const proxy = await startDatabaseProxy(databaseUrl);
+    onTestFinished(proxy.close);
     const notifications = await listenForNotifications(proxy.url, createLogger('silent'));
     onTestFinished(() => notifications.close());
     let notificationCount = 0;

@@ -1,10 +1,11 @@
-import { expect } from 'vitest';
-import { startDatabaseProxy } from '../../support/databaseProxy';
+import { expect, onTestFinished } from 'vitest';
+import { startDatabaseProxy } from '../../support/tcpProxy';
 import { getNodeEnvironment, startServerProcess } from '../../support/serverProcess';
 import { test } from '../../support/serverTest';
 
 async function startProxiedNode(server) {
   const proxy = await startDatabaseProxy(server.context.config.DATABASE_URL);
+  onTestFinished(proxy.close);
   const node = await startServerProcess({ ...getNodeEnvironment(server), DATABASE_URL: proxy.url });
   const getStatus = async (path) => (await fetch(node.url + path)).status;
   expect(await getStatus('/ready')).toBe(200);
