@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const MAX_PROPERTY_LABEL_LENGTH = 100;
+
 export const searchableTypeSchema = z.enum(['person', 'vehicle', 'property', 'incident']);
 /** The types that can be searched, hold a warning and take part in an involvement. */
 export type SearchableType = z.infer<typeof searchableTypeSchema>;
@@ -91,8 +93,11 @@ export function formatRecordLabel({ type, record }: TypedRecord): string {
     }
     case 'vehicle':
       return record.plateState ? `${record.plate} (${record.plateState})` : record.plate;
-    case 'property':
-      return record.description;
+    case 'property': {
+      const characters = Array.from(record.description);
+      if (characters.length <= MAX_PROPERTY_LABEL_LENGTH) return record.description;
+      return `${characters.slice(0, MAX_PROPERTY_LABEL_LENGTH).join('')}…`;
+    }
     case 'incident':
     case 'report':
       return record.number;

@@ -43,7 +43,7 @@ export function listSummaryLines(
     case 'person': {
       const { dob, sex, aliases, address } = record;
       return buildLines(
-        [dob && formatCalendarDate(dob), dob && `Age ${calculateAge(dob, today)}`, sex],
+        [dob && formatCalendarDate(dob), dob && `Age\u00A0${calculateAge(dob, today)}`, sex],
         [aliases.length > 0 ? `AKA ${aliases.join('; ')}` : null],
         [address],
       );

@@ -15,11 +15,19 @@ interface RecordSummaryProps {
   children?: ReactNode;
 }
 
-/** What every list shows under a record's label. */
+/** What every list shows under a record's label. Badges come first, so they are in view with it. */
 export function RecordSummary({ record, badges, children }: RecordSummaryProps): ReactNode {
   const lines = listSummaryLines(record, useRecordFormatContext());
   return (
     <>
+      {(badges.length > 0 || Boolean(children)) && (
+        <View style={layoutStyles.wrappingRow}>
+          {badges.map((badge, index) => (
+            <WarningBadge key={index} badge={badge} />
+          ))}
+          {children}
+        </View>
+      )}
       {lines.length > 0 && (
         <View>
           {lines.map((line, index) => (
@@ -27,14 +35,6 @@ export function RecordSummary({ record, badges, children }: RecordSummaryProps):
               {line}
             </AppText>
           ))}
-        </View>
-      )}
-      {(badges.length > 0 || Boolean(children)) && (
-        <View style={layoutStyles.wrappingRow}>
-          {badges.map((badge, index) => (
-            <WarningBadge key={index} badge={badge} />
-          ))}
-          {children}
         </View>
       )}
     </>

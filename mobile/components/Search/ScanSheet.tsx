@@ -83,8 +83,7 @@ export function ScanSheet({ onScan, onClose }: ScanSheetProps): ReactNode {
         <Notice tone="neutral" message="That barcode is not a license or a VIN. Still scanning." />
       )}
       <AppText variant="secondary" style={layoutStyles.centeredText}>
-        Aim at the large barcode on the back of a license, or the VIN label in the driver’s door. No
-        picture is taken or kept.
+        Aim at the back of a license or the VIN label in the door. No picture is kept.
       </AppText>
     </Sheet>
   );

@@ -7,7 +7,6 @@ import { useAgency } from '@/api/agency';
 import { useSearch } from '@/api/search';
 import { describeResultCount } from '@/models/search';
 import { useLayout } from '@/styles/appearance';
-import { OverlapCard } from '../ui/DetailCard';
 import { IconButton } from '../ui/IconButton';
 import { LiveHeader } from '../ui/LiveHeader';
 import { openRecord } from '../ui/navigation';
@@ -65,17 +64,15 @@ export function SearchScreen(): ReactNode {
         }
       />
       {screen.submittedQuery ? (
-        <>
-          <OverlapCard>
-            <TypeSelector type={screen.submittedQuery.type} onSelect={screen.selectType} />
-            <SubmittedTerms query={screen.submittedQuery} onEdit={screen.editSearch} />
-          </OverlapCard>
-          <SearchResults
-            search={search}
-            selectedId={isWide ? recordHistory[0]?.id : undefined}
-            onOpenRecord={openResult}
-          />
-        </>
+        <SearchResults
+          key={JSON.stringify(screen.submittedQuery)}
+          search={search}
+          selectedId={isWide ? recordHistory[0]?.id : undefined}
+          onOpenRecord={openResult}
+        >
+          <TypeSelector type={screen.submittedQuery.type} onSelect={screen.selectType} />
+          <SubmittedTerms query={screen.submittedQuery} onEdit={screen.editSearch} />
+        </SearchResults>
       ) : (
         <OverlappingContent keyboardDismissMode="interactive">
           <SearchForm
