@@ -57,15 +57,15 @@ export async function waitForFieldActions(
   const unsubscribe = notifications.subscribe('actions', interruptSleep);
   for (const signal of signals) signal.addEventListener('abort', interruptSleep);
   try {
-    for (;;) {
+    while (!signals.some((signal) => signal.aborted)) {
       const reply = await listFieldActions(database, options.cursor);
       const remainingMs = deadline - performance.now();
-      const isAborted = signals.some((signal) => signal.aborted);
-      if (reply.actions.length > 0 || remainingMs <= 0 || isAborted) return reply;
+      if (reply.actions.length > 0 || remainingMs <= 0) return reply;
       const delayMs = Math.min(remainingMs, POLL_INTERVAL_MS);
       await sleep(delayMs, undefined, { signal: interruption.signal }).catch(() => undefined);
       interruption = new AbortController();
     }
+    return { actions: [], cursor: options.cursor };
   } finally {
     unsubscribe();
     for (const signal of signals) signal.removeEventListener('abort', interruptSleep);

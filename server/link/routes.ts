@@ -62,7 +62,7 @@ export function createLinkRoutes(context: ServerContext): Route[] {
           requestSignal: request.signal,
         });
         // The key may have been revoked during the wait.
-        await assertLinkKeyActive(context.database, caller.keyId);
+        if (reply.actions.length > 0) await assertLinkKeyActive(context.database, caller.keyId);
         return reply;
       },
     }),
