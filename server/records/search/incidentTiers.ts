@@ -1,6 +1,6 @@
 import { MIN_SEARCH_TERM_LENGTH, type SearchQuery } from '@watchlamp/contract/search';
 import { toSearchKey } from '@watchlamp/contract/searchKey';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { getAgencySettings } from '../../agency/queries';
 import type { Database } from '../../database/schema';
 import { listFieldTiers, matchKey, sortTiers, type Condition, type SearchTier } from './conditions';
