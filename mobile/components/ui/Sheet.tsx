@@ -72,6 +72,8 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
             </View>
           </GestureDetector>
           <ScrollView
+            // A sheet that moves on to another step starts that step at the top.
+            key={title}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
             contentContainerStyle={styles.content}

@@ -3,8 +3,8 @@ import { SIZE, SPACING } from '@/styles/theme';
 
 /** Arrangements that have no color and recur on most screens. */
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   wrappingRow: {
     flexDirection: 'row',

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import { BACK_OFFICE_BUILD_DIRECTORY } from '../../../dev/webBuilds';
 import { startTestServer, TEST_PASSWORD, type TestServer } from '../../support/testServer';
@@ -59,15 +58,4 @@ export async function openBackOffice(page: Page, server: TestServer, path = '/us
   await expect(page.getByRole('heading', { name: 'Sign in to the back office' })).toBeHidden();
 }
 
-export async function listSeriousViolations(page: Page) {
-  // Contrast is measured wrongly in the middle of a fade.
-  await page.waitForFunction(() =>
-    document.getAnimations().every(({ playState }) => playState !== 'running'),
-  );
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
-    );
-}
+export { listSeriousViolations } from '../support/screenChecks';
