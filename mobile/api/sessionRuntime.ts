@@ -67,7 +67,7 @@ export async function startSessionRuntime(
   endSession: (reason: SessionEndReason) => void,
 ): Promise<SessionRuntime> {
   const scope = createSessionScope(appScope, session, endSession);
-  const boardQueries = createBoardQueries(scope.api);
+  const boardQueries = createBoardQueries(scope);
   const [prefsStore, readMarksStore, comments, uploads] = await Promise.all([
     loadPrefsStore(scope.accountStorage),
     loadReadMarksStore(scope.accountStorage),

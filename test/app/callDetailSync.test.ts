@@ -107,3 +107,33 @@ test('a granted permission refetches an open call', async ({ app, server }) => {
 
   expect(app.getDetail('c1')?.stateReturns).toEqual([STATE_RETURN]);
 });
+
+test('a permission revoked during a request does not bring its data back', async ({
+  app,
+  server,
+}) => {
+  server.board.state.detail = { stateReturns: [STATE_RETURN] };
+  app.openCall('c1');
+  await flushTasks();
+  server.state.delayMsByRoute['GET /calls/:id'] = 1000;
+  server.board.updateCall('c1', { detailVersion: 2 });
+  await flushTasks();
+
+  server.emitter.emit('user:updated', { user: { ...server.state.user, permissions: [] } });
+  await flushTasks();
+
+  expect(app.getDetail('c1')).not.toHaveProperty('stateReturns');
+});
+
+test('restricted data is not cached before the app has heard of its permission', async ({
+  app,
+  server,
+}) => {
+  server.emitter.emit('user:updated', { user: { ...server.state.user, permissions: [] } });
+  server.board.state.detail = { stateReturns: [STATE_RETURN] };
+
+  app.openCall('c1');
+  await flushTasks();
+
+  expect(app.getDetail('c1')).not.toHaveProperty('stateReturns');
+});

@@ -5,8 +5,8 @@ import type { BoardEvent } from '@watchlamp/contract/events';
 import { unitsSnapshotSchema, type UnitsSnapshot } from '@watchlamp/contract/units';
 import type { z } from 'zod';
 import { applyBoardEvent, type BoardSnapshot } from '@/models/boardEvent';
-import { fetchedDetailSchema, type CachedDetail } from '@/models/callDetail';
-import type { ApiClient } from '../client';
+import { fetchedDetailSchema, omitRestrictedData, type CachedDetail } from '@/models/callDetail';
+import type { SessionScope } from '../scopes';
 
 export const SNAPSHOT_KEY = ['snapshot'];
 export const CALLS_KEY = [...SNAPSHOT_KEY, 'calls'];
@@ -36,8 +36,12 @@ export interface BoardQueries {
   bufferEvent(event: BoardEvent): void;
 }
 
-export function createBoardQueries(api: ApiClient): BoardQueries {
+export function createBoardQueries({ api, sessionStore }: SessionScope): BoardQueries {
   const eventBuffers = new Set<BoardEvent[]>();
+  // A grant that is revoked before the socket reports it causes no event that would remove the data.
+  const permittedDetailSchema = fetchedDetailSchema.transform((detail) =>
+    omitRestrictedData(detail, sessionStore.getState().user.permissions),
+  );
 
   function defineSnapshotQuery<Snapshot extends BoardSnapshot>(
     queryKey: QueryKey,
@@ -67,7 +71,7 @@ export function createBoardQueries(api: ApiClient): BoardQueries {
       queryFn: ({ signal }) => api.sendRequest(agencySchema, { url: '/agency', signal }),
     },
     getDetailQuery: (callId) =>
-      defineSnapshotQuery(getDetailKey(callId), getCallPath(callId), fetchedDetailSchema),
+      defineSnapshotQuery(getDetailKey(callId), getCallPath(callId), permittedDetailSchema),
     bufferEvent(event) {
       for (const events of eventBuffers) events.push(event);
     },

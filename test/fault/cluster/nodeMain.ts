@@ -19,14 +19,23 @@ function killProcess() {
   process.kill(process.pid, 'SIGKILL');
 }
 
-/** Calls `listener` once, just before the COMMIT of a field action is sent to the database. */
-function interceptNextCommit(listener: (connection: ProxyConnection) => void) {
+/** Calls `listener` just before a field action's COMMIT is sent. Returns the unsubscriber. */
+function subscribeToCommits(listener: (connection: ProxyConnection) => void) {
   let writingConnection: ProxyConnection | undefined;
-  const unsubscribe = proxy.subscribeToRequests((chunk, connection) => {
+  return proxy.subscribeToRequests((chunk, connection) => {
     if (chunk.includes('insert into field_actions')) writingConnection = connection;
-    if (connection !== writingConnection || !chunk.includes('commit\0')) return;
-    unsubscribe();
-    listener(connection);
+    if (connection === writingConnection && chunk.includes('commit\0')) listener(connection);
+  });
+}
+
+function dropNextCommitReply() {
+  return new Promise<void>((resolve) => {
+    const unsubscribe = subscribeToCommits((connection) =>
+      dropNextReply(connection, () => {
+        unsubscribe();
+        resolve();
+      }),
+    );
   });
 }
 
@@ -37,13 +46,9 @@ const commands = {
     state.isListenerBlocked = isBlocked;
     for (const { client } of proxy.findConnections(LISTENER_APPLICATION_NAME)) client.destroy();
   },
-  killBeforeNextCommit: () => interceptNextCommit(killProcess),
-  killAfterNextCommit: () =>
-    interceptNextCommit((connection) => dropNextReply(connection, killProcess)),
-  dropNextCommitReply: () =>
-    new Promise((resolve) =>
-      interceptNextCommit((connection) => dropNextReply(connection, resolve)),
-    ),
+  killBeforeNextCommit: () => void subscribeToCommits(killProcess),
+  killAfterNextCommit: () => void dropNextCommitReply().then(killProcess),
+  dropNextCommitReply,
 };
 export type NodeCommands = typeof commands;
 

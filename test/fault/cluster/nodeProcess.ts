@@ -49,7 +49,11 @@ export async function startNodeProcess(run: RunContext, environment: Record<stri
       name: Name,
       ...[argument]: Parameters<NodeCommands[Name]>
     ) {
-      await Promise.all([subprocess.getOneMessage(), subprocess.sendMessage({ name, argument })]);
+      // These reject only if the process has ended, and `exit` reports an unexpected end.
+      await Promise.allSettled([
+        subprocess.getOneMessage(),
+        subprocess.sendMessage({ name, argument }),
+      ]);
     },
   };
 }

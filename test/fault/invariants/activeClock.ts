@@ -1,5 +1,5 @@
 const TICK_INTERVAL_MS = 50;
-const MAX_TICK_DURATION_MS = 250;
+const MAX_TICK_DURATION_MS = 100;
 
 /**
  * Returns a function that gives the milliseconds for which this process has been running. The apps

@@ -26,6 +26,8 @@ function createVersionStore<Entity extends { id: string }>() {
 export function createBoardHistory(database: Database, getActiveMs: () => number) {
   const calls = createVersionStore<Call>();
   const units = createVersionStore<Unit>();
+  /** Keyed by call, so that the versions of an entry are that call's comments. */
+  const latestComments = createVersionStore<{ id: string; commentId: string }>();
   /** When each revision was first read, which is shortly after its commit. */
   const readTimesMs = new Map<number, number>();
   let latestRevision = 0;
@@ -43,7 +45,10 @@ export function createBoardHistory(database: Database, getActiveMs: () => number
       assert.equal(unit.zoneId, zoneId, `The zone of ${unit.id} changed at revision ${revision}`);
       units.addVersion(revision, unit);
     } else {
-      const previous = calls.findEntity(comment.callId, revision)!;
+      latestComments.addVersion(revision, { id: comment.callId, commentId: comment.id });
+      const previous = calls.findEntity(comment.callId, revision);
+      // A call whose clearing overtook its creation has had no event.
+      if (!previous) return;
       const lastCommentSequence = Math.max(previous.lastCommentSequence, comment.sequence);
       calls.addVersion(revision, { ...previous, lastCommentSequence });
     }
@@ -63,6 +68,11 @@ export function createBoardHistory(database: Database, getActiveMs: () => number
   return {
     calls,
     units,
+    listCommentIds: (callId: string, revision: number) =>
+      latestComments
+        .listVersions(callId)
+        .filter((version) => version.revision <= revision)
+        .map(({ entity }) => entity.commentId),
     getLatestRevision: () => latestRevision,
     /** Zero for a revision that has not been read yet. */
     getRevisionAgeMs: (revision: number) =>

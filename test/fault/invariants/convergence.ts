@@ -47,7 +47,7 @@ export async function waitForConvergence({ run, cluster, link, officers }: Syste
   let lastError: unknown;
 
   async function hasConverged() {
-    await Promise.all(officers.map(resumeWork));
+    for (const officer of officers) await resumeWork(officer);
     try {
       expect(link.getQueueLength(), 'The link must send all its messages').toBe(0);
       officers.forEach(assertIdle);

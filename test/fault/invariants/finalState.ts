@@ -3,8 +3,8 @@ import type { Transaction } from '@watchlamp/server/database/schema';
 import { expect } from 'vitest';
 import { computeSha256 } from '../../support/sampleFiles';
 import { createAttachmentClient } from '../../support/uploads';
-import { createCounter } from '../runContext';
 import type { System } from '../system';
+import { assertEachOnce } from './assertEachOnce';
 import { getActionKey } from './ledger';
 import { assertNoRestrictedData } from './restrictedData';
 
@@ -21,15 +21,6 @@ async function readStoredRows(transaction: Transaction) {
   };
 }
 type StoredRows = Awaited<ReturnType<typeof readStoredRows>>;
-
-function assertEachOnce(expectedKeys: Iterable<string>, actualKeys: string[], message: string) {
-  const counter = createCounter();
-  actualKeys.forEach(counter.increment);
-  const wrongCounts = [...expectedKeys]
-    .filter((key) => counter.getCount(key) !== 1)
-    .map((key) => `${key}: ${counter.getCount(key)} times`);
-  expect(wrongCounts, message).toEqual([]);
-}
 
 function assertActionsStored(actions: FieldAction[], stored: StoredRows) {
   const storedKeys = [
