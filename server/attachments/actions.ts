@@ -1,3 +1,4 @@
+import { access } from 'node:fs/promises';
 import { findFileSizeError, toAttachmentMimeType } from '@watchlamp/contract/attachmentFiles';
 import type { Attachment, AttachmentMimeType } from '@watchlamp/contract/attachments';
 import type { TypedRecord } from '@watchlamp/contract/records';
@@ -124,13 +125,18 @@ export async function addAttachment(
     createdAt: clock.getNow().toISOString(),
   };
 
-  const storedRow = await database.transaction().execute((transaction) =>
-    // A failed COMMIT is not caught here: it may have taken effect, so pruning decides later.
-    insertAttachment(transaction, row, record, writeAudit).catch(async (error: unknown) => {
+  // A failed COMMIT is not caught here: it may have taken effect, so pruning decides later.
+  const storedRow = await database.transaction().execute(async (transaction) => {
+    try {
+      const insertedRow = await insertAttachment(transaction, row, record, writeAudit);
+      // A node that was suspended for long enough may have had its file pruned.
+      await access(getContentPath(rootDirectory, storageKey));
+      return insertedRow;
+    } catch (error) {
       await removePendingContent(rootDirectory, storageKey);
       throw error;
-    }),
-  );
+    }
+  });
   if (storedRow.storageKey === storageKey) await removePendingMarker(rootDirectory, storageKey);
   else await removePendingContent(rootDirectory, storageKey);
   return toAttachment(storedRow);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readdir, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { SampleFile } from './sampleFiles';
 import type { TestServer } from './testServer';
@@ -51,6 +51,11 @@ export async function listStoredFiles(server: TestServer) {
   const directory = server.context.config.ATTACHMENTS_DIR;
   const entries = await readdir(directory, { recursive: true, withFileTypes: true });
   return entries.filter((entry) => entry.isFile()).map((file) => join(file.parentPath, file.name));
+}
+
+export async function backdateStoredFiles(server: TestServer, minutes: number) {
+  const time = new Date(Date.now() - minutes * 60_000);
+  for (const path of await listStoredFiles(server)) await utimes(path, time, time);
 }
 
 /** Everything that an upload leaves on the server, counted. */
