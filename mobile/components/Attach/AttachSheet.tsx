@@ -36,7 +36,7 @@ export function AttachSheet({ origin, onClose }: AttachSheetProps): ReactNode {
 
   if (form.submittedIds.length > 0) {
     return (
-      <Sheet title="Attach" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
+      <Sheet title="Uploads" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
         <SubmittedUploads origin={origin} ids={form.submittedIds} onClose={onClose} />
       </Sheet>
     );

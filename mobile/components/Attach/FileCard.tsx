@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAgency } from '@/api/agency';
 import { formatFileSummary, isImage, isQueued, type AttachmentEntry } from '@/models/attachment';
+import { useLayout } from '@/styles/appearance';
+import { MAX_TEXT_SCALE } from '@/styles/theme';
 import { AppText } from '../ui/AppText';
 import { layoutStyles } from '../ui/layoutStyles';
 import { Touchable } from '../ui/Touchable';
@@ -28,6 +30,7 @@ export function FileCard({
   const styles = useAttachStyles();
   const { formatDateTime } = useAgency();
   const { openFile, isLoading } = useDeviceViewer(entry);
+  const hasLargeText = useLayout().textScale > MAX_TEXT_SCALE.bar;
   const description = entry.uploadState === 'draft' ? '' : entry.description;
 
   return (
@@ -41,7 +44,11 @@ export function FileCard({
         >
           <Thumbnail entry={entry} isBusy={isLoading} />
           <View style={layoutStyles.fill}>
-            <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
+            <AppText
+              variant="strong"
+              numberOfLines={hasLargeText ? undefined : 1}
+              ellipsizeMode="middle"
+            >
               {entry.fileName}
             </AppText>
             {description !== '' && (

@@ -1,8 +1,11 @@
 import { MAX_ID_LENGTH } from '@watchlamp/contract/primitives';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import type { AttachOrigin } from '@/models/upload';
+import { useTheme } from '@/styles/appearance';
+import { SIZE } from '@/styles/theme';
 import { AppText } from '../ui/AppText';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Notice } from '../ui/Notice';
@@ -18,6 +21,22 @@ interface TargetFieldsProps {
   hasTriedSubmit: boolean;
   inputRef?: Ref<TextInput>;
   onChange: (reportNumber: string | null) => void;
+}
+
+/** Repeats the result inside the field, because the keyboard can cover the text below it. */
+function LookupIcon({ selection }: { selection: TargetSelection }): ReactNode {
+  const { tones } = useTheme();
+  const styles = useAttachStyles();
+  return (
+    <View aria-hidden style={styles.fieldIcon}>
+      {selection.confirmation !== undefined && (
+        <CircleCheck size={SIZE.icon} color={tones.green.foreground} />
+      )}
+      {selection.error !== undefined && (
+        <CircleAlert size={SIZE.icon} color={tones.red.foreground} />
+      )}
+    </View>
+  );
 }
 
 export function TargetFields(props: TargetFieldsProps): ReactNode {
@@ -65,6 +84,7 @@ export function TargetFields(props: TargetFieldsProps): ReactNode {
           autoCorrect={false}
           autoComplete="off"
           enterKeyHint="done"
+          accessory={<LookupIcon selection={selection} />}
           hint={hint}
           error={selection.error ?? emptyError}
         />

@@ -1,7 +1,4 @@
 import { Image } from 'expo-image';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import {
@@ -10,14 +7,10 @@ import {
   type ResumableZoomRefType,
   type SwipeDirection,
 } from 'react-native-zoom-toolkit';
-import { useIsLive } from '@/api/connection';
-import { getErrorMessage } from '@/models/apiError';
 import type { AttachmentEntry } from '@/models/attachment';
 import { useTheme } from '@/styles/appearance';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { PhotoFailure } from './PhotoFailure';
 import { useAttachStyles } from './styles';
-import { useDeviceViewer } from './useDeviceViewer';
 import { usePhotoSource } from './usePhotoSource';
 
 const MAX_ZOOM = 8;
@@ -38,34 +31,6 @@ interface ZoomablePhotoProps {
   onSwipe: (offset: number) => void;
 }
 
-function DisplayFailure({
-  photo,
-  onRetry,
-}: {
-  photo: AttachmentEntry;
-  onRetry: () => void;
-}): ReactNode {
-  const { openFile, isLoading } = useDeviceViewer(photo);
-  const isUnreachable = !useIsLive() && photo.uploadState === 'done';
-  const hint = isUnreachable
-    ? 'Connect to load this photo.'
-    : 'It did not load, or this device cannot display its format.';
-  return (
-    <EmptyState icon={ImageOff} tone="neutral" title="Cannot show the photo" hint={hint}>
-      <Button label="Retry" icon={RotateCw} variant="secondary" onPress={onRetry} />
-      {!isUnreachable && (
-        <Button
-          label="Open in another app"
-          icon={ExternalLink}
-          variant="neutral"
-          isBusy={isLoading}
-          onPress={openFile}
-        />
-      )}
-    </EmptyState>
-  );
-}
-
 export function ZoomablePhoto({ photo, zoomRef, onSwipe }: ZoomablePhotoProps): ReactNode {
   const { colors } = useTheme();
   const styles = useAttachStyles();
@@ -79,47 +44,11 @@ export function ZoomablePhoto({ photo, zoomRef, onSwipe }: ZoomablePhotoProps): 
     if (direction === 'right') onSwipe(-1);
   }
 
-  function renderContent(): ReactNode {
-    if (error)
-      return (
-        <EmptyState
-          icon={ImageOff}
-          tone="red"
-          title="Cannot show the photo"
-          hint={getErrorMessage(error)}
-        />
-      );
-    if (hasDisplayFailed)
-      return <DisplayFailure photo={photo} onRetry={() => setHasDisplayFailed(false)} />;
+  if (error || hasDisplayFailed) {
     return (
-      <>
-        <ResumableZoom ref={zoomRef} maxScale={MAX_ZOOM} extendGestures onSwipe={handleSwipe}>
-          <Image
-            accessible
-            accessibilityLabel={photo.fileName}
-            source={source}
-            // The default policy would keep the photo unencrypted in a disk cache.
-            cachePolicy="none"
-            {...FULL_RESOLUTION_PROPS}
-            style={
-              aspectRatio ? fitContainer(aspectRatio, canvasSize) : [canvasSize, styles.hidden]
-            }
-            onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
-            onError={() => setHasDisplayFailed(true)}
-          />
-        </ResumableZoom>
-        {aspectRatio === null && (
-          <ActivityIndicator
-            aria-label="Loading the photo"
-            size="large"
-            color={colors.onViewer}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </>
+      <PhotoFailure photo={photo} readError={error} onRetry={() => setHasDisplayFailed(false)} />
     );
   }
-
   return (
     <View
       style={styles.viewerCanvas}
@@ -127,7 +56,27 @@ export function ZoomablePhoto({ photo, zoomRef, onSwipe }: ZoomablePhotoProps): 
         setCanvasSize({ width: layout.width, height: layout.height })
       }
     >
-      {renderContent()}
+      <ResumableZoom ref={zoomRef} maxScale={MAX_ZOOM} extendGestures onSwipe={handleSwipe}>
+        <Image
+          accessible
+          accessibilityLabel={photo.fileName}
+          source={source}
+          // The default policy would keep the photo unencrypted in a disk cache.
+          cachePolicy="none"
+          {...FULL_RESOLUTION_PROPS}
+          style={aspectRatio ? fitContainer(aspectRatio, canvasSize) : [canvasSize, styles.hidden]}
+          onLoad={({ source: { width, height } }) => setAspectRatio(width / height)}
+          onError={() => setHasDisplayFailed(true)}
+        />
+      </ResumableZoom>
+      {aspectRatio === null && (
+        <ActivityIndicator
+          aria-label="Loading the photo"
+          size="large"
+          color={colors.onViewer}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -40,9 +40,11 @@ export const useAttachStyles = createStylesHook(({ colors, tones }) => ({
     borderColor: tones.green.border,
     backgroundColor: tones.green.background,
   },
+  fieldIcon: { paddingRight: SPACING.md },
   hidden: { opacity: 0 },
   viewer: { flex: 1, backgroundColor: colors.viewerBackground },
   viewerBar: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   viewerCaption: { flexGrow: 0, maxHeight: '25%' },
+  viewerMessage: { flexGrow: 1, justifyContent: 'center' },
   viewerCanvas: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
 }));

@@ -56,6 +56,12 @@ async function openSettingsFromCall(app: AppDriver) {
 
 test.beforeEach(({ app, server }) => signInWithCall(app, server));
 
+// Lets the server finish with an interrupted upload before its database closes.
+test.afterEach(async ({ network, server }) => {
+  network.setMode('closed');
+  await expect.poll(async () => (await listStoredFiles(server)).join()).not.toContain('pending');
+});
+
 test('five taps on Upload before the screen updates store one copy', async ({ app, server }) => {
   await openCallAttachSheet(app);
   await pickFiles(app, 'Camera', [await createJpeg()]);
