@@ -44,15 +44,12 @@ export function FileCard({
         >
           <Thumbnail entry={entry} isBusy={isLoading} />
           <View style={layoutStyles.fill}>
-            <AppText
-              variant="strong"
-              numberOfLines={hasLargeText ? undefined : 1}
-              ellipsizeMode="middle"
-            >
-              {entry.fileName}
-            </AppText>
+            <AppText variant="strong">{entry.fileName}</AppText>
             {description !== '' && (
-              <AppText variant="secondary" numberOfLines={isImage(entry) ? 2 : undefined}>
+              <AppText
+                variant="secondary"
+                numberOfLines={isImage(entry) && !hasLargeText ? 2 : undefined}
+              >
                 {description}
               </AppText>
             )}
@@ -61,7 +58,7 @@ export function FileCard({
               <AppText variant="caption">{`${entry.createdByName} · ${formatDateTime(entry.createdAt)}`}</AppText>
             )}
             {isQueued(entry) && isTargetShown && (
-              <AppText variant="caption" numberOfLines={2}>{`To: ${entry.target.label}`}</AppText>
+              <AppText variant="caption">{`To: ${entry.target.label}`}</AppText>
             )}
           </View>
         </Touchable>

@@ -34,12 +34,7 @@ function Provenance({ attachment }: { attachment: Attachment }): ReactNode {
   return (
     <>
       <AppText variant="caption">{`${attachment.createdByName} · ${formatDateTime(attachment.createdAt)}`}</AppText>
-      <AppText
-        variant="caption"
-        selectable
-        numberOfLines={1}
-        ellipsizeMode="middle"
-      >{`SHA-256 ${attachment.sha256}`}</AppText>
+      <AppText variant="caption" selectable>{`SHA-256 ${attachment.sha256}`}</AppText>
     </>
   );
 }
@@ -68,13 +63,7 @@ function ViewerContent({ photos, photo, onSelect, onClose }: PhotoViewerProps): 
     >
       <View style={[layoutStyles.row, styles.viewerBar]}>
         <View style={layoutStyles.fill}>
-          <AppText
-            role="heading"
-            variant="heading"
-            maxScale={MAX_TEXT_SCALE.bar}
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
+          <AppText role="heading" variant="heading" maxScale={MAX_TEXT_SCALE.bar}>
             {photo.fileName}
           </AppText>
           <AppText
