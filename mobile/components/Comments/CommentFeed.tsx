@@ -33,7 +33,6 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
   const {
     listRef,
     listKey,
-    initialIndex,
     hasNewComments,
     showNewComments,
     handleScroll,
@@ -68,7 +67,8 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
           keyExtractor={(entry) => entry.id}
           getItemType={(entry) => ('payload' in entry ? 'unsent' : 'confirmed')}
           renderItem={({ item }) => <FeedEntryView entry={item} style={styles.feedRow} />}
-          initialScrollIndex={initialIndex}
+          // FlashList reapplies this while it measures, so it must include a comment added meanwhile.
+          initialScrollIndex={entries.length > 0 ? entries.length - 1 : undefined}
           onScroll={handleScroll}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.feedContent}

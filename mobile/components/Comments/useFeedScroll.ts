@@ -10,7 +10,6 @@ interface FeedScroll {
   listRef: RefObject<FlashListRef<FeedEntry> | null>;
   /** Changes when the feed shrinks, which must remount the list. */
   listKey: number;
-  initialIndex: number | undefined;
   hasNewComments: boolean;
   showNewComments: () => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
@@ -29,15 +28,13 @@ export function useFeedScroll(
   const [isScrollRequested, setIsScrollRequested] = useState(false);
   const [scrollCount, setScrollCount] = useState(0);
   const [mount, setMount] = useState({
-    listKey: 0,
-    initialCount: entryCount,
-    maxCount: entryCount,
+    listKey: 0, maxCount: entryCount,
   });
 
   // FlashList throws on a layout event for a row that is past the end of shortened data.
   // The feed shrinks only when dispatch removes a comment.
   if (entryCount < mount.maxCount) {
-    setMount({ listKey: mount.listKey + 1, initialCount: entryCount, maxCount: entryCount });
+    setMount({ listKey: mount.listKey + 1, maxCount: entryCount });
     setSeenCount(entryCount);
   } else if (entryCount > mount.maxCount) {
     setMount({ ...mount, maxCount: entryCount });
@@ -66,7 +63,6 @@ export function useFeedScroll(
   return {
     listRef,
     listKey: mount.listKey,
-    initialIndex: mount.initialCount > 0 ? mount.initialCount - 1 : undefined,
     hasNewComments: entryCount > seenCount,
     showNewComments: () => setIsScrollRequested(true),
     handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {

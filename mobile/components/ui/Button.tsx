@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { useTheme } from '@/styles/appearance';
+import { useLayout, useTheme } from '@/styles/appearance';
 import {
   MAX_TEXT_SCALE,
   OPACITY,
@@ -49,6 +49,8 @@ export function Button(props: ButtonProps): ReactNode {
     isDense,
   } = props;
   const tone = getButtonTone(useTheme(), variant);
+  const { textScale } = useLayout();
+  const hasRoomForIcon = !isDense || textScale <= 1;
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
@@ -64,7 +66,7 @@ export function Button(props: ButtonProps): ReactNode {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={tone.foreground} />}
-      {!isBusy && Icon && <Icon size={SIZE.smallIcon} color={tone.foreground} />}
+      {!isBusy && hasRoomForIcon && Icon && <Icon size={SIZE.smallIcon} color={tone.foreground} />}
       {!(isBusy && isDense) && (
         <AppText
           variant={isDense ? 'control' : 'strong'}
