@@ -53,7 +53,11 @@ export function createSecondFactorRoutes(
       path: '/auth/second-factor/start',
       summary: 'Get a new authenticator key',
       access: 'user',
-      audit: { none: 'The key has no effect until it is confirmed, which is audited' },
+      // A wrong password can lock the account, which needs a route that may write audit rows.
+      audit: {
+        action: 'user.lock',
+        skippedWhen: 'The account stays unlocked. The key has no effect until it is confirmed',
+      },
       body: passwordConfirmationSchema,
       reply: enrollmentSchema,
       handle: (input) => runWithPassword(input, startEnrollment),

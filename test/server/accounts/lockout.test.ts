@@ -78,12 +78,17 @@ test('a challenge issued before the lock cannot be completed', async ({ server }
   expect((await answerStep(server, challenge, { step: 'secondFactor', code })).status).toBe(401);
 });
 
-test('wrong current passwords in a session count as failures', async ({ server }) => {
+test.for([
+  '/auth/password',
+  '/auth/second-factor/start',
+  '/auth/second-factor/confirm',
+  '/auth/second-factor/recovery-codes',
+  '/auth/second-factor/remove',
+])('wrong current passwords sent to %s count as failures', async (path, { server }) => {
   const officer = await server.addSignedInUser('diaz');
+  const body = { currentPassword: 'wrong', newPassword: NEW_PASSWORD, code: '123456' };
 
-  for (let index = 0; index < 5; index++) {
-    await officer.post('/auth/password', { currentPassword: 'wrong', newPassword: NEW_PASSWORD });
-  }
+  for (let index = 0; index < 5; index++) await officer.post(path, body);
 
   expect((await logIn(server, 'diaz')).status).toBe(401);
 });
