@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
@@ -8,9 +9,20 @@ import { ScreenHeader } from './ScreenHeader';
 import { ScrollingContent } from './ScrollingContent';
 
 function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const queryClient = useQueryClient();
+
+  /** The screen's own cached data may be the cause. The board, which is never collected, stays. */
+  function resetScreen(): void {
+    queryClient.removeQueries({
+      type: 'inactive',
+      predicate: (query) => query.options.gcTime !== Infinity,
+    });
+    resetErrorBoundary();
+  }
+
   function leaveScreen(): void {
     navigateBack();
-    resetErrorBoundary();
+    resetScreen();
   }
   return (
     <>
@@ -22,7 +34,7 @@ function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
           title="This screen stopped working"
           hint="Your drafts and unsent items are safe."
         >
-          <Button label="Try again" onPress={resetErrorBoundary} />
+          <Button label="Try again" onPress={resetScreen} />
           <Button label="Go back" variant="neutral" onPress={leaveScreen} />
         </EmptyState>
       </ScrollingContent>
