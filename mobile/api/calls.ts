@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -24,8 +25,13 @@ function selectCalls(snapshot: CallsSnapshot): Call[] {
   return snapshot.calls;
 }
 
+/** A screen behind another one does not render events, and catches up as it comes to the front. */
 export function useCalls(): UseQueryResult<Call[]> {
-  return useQuery({ ...useRuntime().boardQueries.calls, select: selectCalls });
+  return useQuery({
+    ...useRuntime().boardQueries.calls,
+    select: selectCalls,
+    subscribed: useIsFocused(),
+  });
 }
 
 /** Undefined while the board is loading, and for a call that is not open. */
@@ -34,6 +40,7 @@ export function useOpenCall(callId: string | null): Call | undefined {
     ...useRuntime().boardQueries.calls,
     select: ({ calls }) => calls.find((call) => call.id === callId),
     enabled: false,
+    subscribed: useIsFocused() && callId !== null,
   }).data;
 }
 

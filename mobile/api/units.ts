@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -22,7 +23,11 @@ function selectUnits(snapshot: UnitsSnapshot): Unit[] {
 }
 
 export function useUnits(): UseQueryResult<Unit[]> {
-  return useQuery({ ...useRuntime().boardQueries.units, select: selectUnits });
+  return useQuery({
+    ...useRuntime().boardQueries.units,
+    select: selectUnits,
+    subscribed: useIsFocused(),
+  });
 }
 
 /** The units that the user's filters select, or undefined while they are loading. */

@@ -3,6 +3,7 @@ import type { Call, CallsSnapshot } from '@watchlamp/contract/calls';
 import { compareComments, type CallComment } from '@watchlamp/contract/comments';
 import type { BoardEvent } from '@watchlamp/contract/events';
 import type { UnitsSnapshot } from '@watchlamp/contract/units';
+import { sortByNaturalId } from './unit';
 
 export type BoardSnapshot = CallsSnapshot | UnitsSnapshot | CallDetail;
 
@@ -41,7 +42,9 @@ function getCallsChange({ calls }: CallsSnapshot, event: BoardEvent): Partial<Ca
 function getUnitsChange({ units }: UnitsSnapshot, event: BoardEvent): Partial<UnitsSnapshot> {
   if (event.name !== 'unit:updated') return {};
   const { unit, removed } = event.payload;
-  return { units: removed ? removeById(units, unit.id) : upsertById(units, unit) };
+  if (removed) return { units: removeById(units, unit.id) };
+  const nextUnits = upsertById(units, unit);
+  return { units: nextUnits.length > units.length ? sortByNaturalId(nextUnits) : nextUnits };
 }
 
 function getDetailChange(detail: CallDetail, event: BoardEvent): Partial<CallDetail> {

@@ -22,12 +22,18 @@ export function getCallProgress(call: Call): Exclude<SectionName, 'mine'> {
   return leastAdvancedStatus ?? 'pending';
 }
 
+/** The server writes every instant in UTC at one length, so instants sort as strings. */
+function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
 /** The id breaks ties, so that the order does not depend on which call arrived first. */
 export function compareCallsByUrgency(left: Call, right: Call): number {
   return (
     left.priority - right.priority ||
-    Date.parse(left.createdAt) - Date.parse(right.createdAt) ||
-    (left.id < right.id ? -1 : 1)
+    compareStrings(left.createdAt, right.createdAt) ||
+    compareStrings(left.id, right.id)
   );
 }
 

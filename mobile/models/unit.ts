@@ -1,4 +1,4 @@
-import type { Unit, UnitStatus } from '@watchlamp/contract/units';
+import { unitsSnapshotSchema, type Unit, type UnitStatus } from '@watchlamp/contract/units';
 import { getTimerDeadlineMs, isTimerExpired } from './timer';
 
 const SORT_KEY_DIGIT_COUNT = 10;
@@ -21,13 +21,18 @@ export function sortByNaturalId<Entity extends { id: string }>(entities: Entity[
     .map(({ entity }) => entity);
 }
 
-/** Expired timers come first, the longest overdue at the top. */
-export function sortUnits(units: Unit[], nowMs: number): Unit[] {
-  const sortedUnits = sortByNaturalId(units);
-  const expiredUnits = sortedUnits
+/** Cached units are kept in id order, so that no screen sorts them again on each event. */
+export const sortedUnitsSchema = unitsSnapshotSchema.transform((snapshot) => ({
+  ...snapshot,
+  units: sortByNaturalId(snapshot.units),
+}));
+
+/** Expired timers come first, the longest overdue at the top. The other units keep their order. */
+export function sortExpiredFirst(units: Unit[], nowMs: number): Unit[] {
+  const expiredUnits = units
     .filter((unit) => isTimerExpired(unit, nowMs))
     .sort((left, right) => getTimerDeadlineMs(left) - getTimerDeadlineMs(right));
-  return [...expiredUnits, ...sortedUnits.filter((unit) => !isTimerExpired(unit, nowMs))];
+  return [...expiredUnits, ...units.filter((unit) => !isTimerExpired(unit, nowMs))];
 }
 
 export function countUnits(units: Unit[], filter: UnitListFilter, nowMs: number): number {

@@ -8,9 +8,9 @@ export async function advanceSeconds(seconds: number) {
   await vi.advanceTimersByTimeAsync(seconds * 1000);
 }
 
-/** Lets requests and zero-delay timers finish without a meaningful advance of the clock. */
+/** Lets requests and event batches finish without a meaningful advance of the clock. */
 export function flushTasks() {
-  return advanceSeconds(0.01);
+  return advanceSeconds(0.06);
 }
 
 export async function signIn(app: HeadlessApp, userId = 'diaz', serverUrl = FAKE_SERVER_URL) {

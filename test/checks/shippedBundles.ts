@@ -2,9 +2,8 @@
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
-import { execa } from 'execa';
 import { resolveFromRoot } from '../../dev/paths';
-import { OFFLINE_EXPO_ENVIRONMENT } from '../../dev/webBuilds';
+import { exportPhoneBundles } from '../../dev/phoneBundles';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
 
 const ROOT_DIRECTORY = resolveFromRoot('');
@@ -45,15 +44,7 @@ assertNoTooling(
 );
 
 await withTemporaryDirectory(async (outputDirectory) => {
-  const run = execa({
-    cwd: resolveFromRoot('mobile'),
-    env: OFFLINE_EXPO_ENVIRONMENT,
-    preferLocal: true,
-  });
-  // The Hermes compiler has no build for Linux on Arm.
-  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
-  const options = ['--source-maps', ...(hasHermesCompiler ? [] : ['--no-bytecode'])];
-  await run`expo export --platform ios --platform android --output-dir ${outputDirectory} ${options}`;
+  await exportPhoneBundles(outputDirectory);
 
   for (const platform of ['ios', 'android']) {
     const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);

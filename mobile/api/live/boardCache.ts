@@ -16,7 +16,7 @@ import {
 
 /** The live connection's view of the query cache. */
 export interface BoardCache {
-  applyEvent(event: BoardEvent): void;
+  applyEvents(events: BoardEvent[]): void;
   applyPermissions(permissions: Permission[]): void;
   /** Whether something on screen has missed an event up to `revision`. */
   hasGap(revision: number): boolean;
@@ -78,13 +78,13 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
 
   return {
     hasGap,
-    applyEvent(event) {
-      queries.bufferEvent(event);
+    applyEvents(events) {
+      for (const event of events) queries.bufferEvent(event);
       for (const query of queryCache.findAll({ queryKey: SNAPSHOT_KEY })) {
         const snapshot = query.state.data as BoardSnapshot | undefined;
         // setQueryData would clear the error that the call's screen is showing.
         if (!snapshot || isRefusal(query.state.error)) continue;
-        const nextSnapshot = applyBoardEvent(snapshot, event);
+        const nextSnapshot = events.reduce(applyBoardEvent, snapshot);
         if (nextSnapshot !== snapshot) queryClient.setQueryData(query.queryKey, nextSnapshot);
       }
     },

@@ -2,10 +2,11 @@ import type { QueryKey } from '@tanstack/react-query';
 import { agencySchema, type Agency } from '@watchlamp/contract/agency';
 import { callsSnapshotSchema, type CallsSnapshot } from '@watchlamp/contract/calls';
 import type { BoardEvent } from '@watchlamp/contract/events';
-import { unitsSnapshotSchema, type UnitsSnapshot } from '@watchlamp/contract/units';
+import type { UnitsSnapshot } from '@watchlamp/contract/units';
 import type { z } from 'zod';
 import { applyBoardEvent, type BoardSnapshot } from '@/models/boardEvent';
 import { fetchedDetailSchema, omitRestrictedData, type CachedDetail } from '@/models/callDetail';
+import { sortedUnitsSchema } from '@/models/unit';
 import type { SessionScope } from '../scopes';
 
 export const SNAPSHOT_KEY = ['snapshot'];
@@ -65,7 +66,7 @@ export function createBoardQueries({ api, sessionStore }: SessionScope): BoardQu
 
   return {
     calls: defineSnapshotQuery(CALLS_KEY, '/calls', callsSnapshotSchema),
-    units: defineSnapshotQuery(UNITS_KEY, '/units', unitsSnapshotSchema),
+    units: defineSnapshotQuery(UNITS_KEY, '/units', sortedUnitsSchema),
     agency: {
       queryKey: AGENCY_KEY,
       queryFn: ({ signal }) => api.sendRequest(agencySchema, { url: '/agency', signal }),

@@ -6,6 +6,7 @@ import {
 import type { ConnectionState } from '@/stores/connection';
 import type { SessionScope } from '../scopes';
 import type { BoardCache } from './boardCache';
+import { createEventBatcher } from './eventBatcher';
 import { HEARTBEAT_TIMEOUT_MS } from './reconnectingSocket';
 
 /** Decides when the cache needs a fresh snapshot, and when it may be presented as live. */
@@ -73,6 +74,12 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
     }
   }
 
+  const batcher = createEventBatcher((events) => {
+    lastRevision = events.at(-1)?.payload.revision ?? lastRevision;
+    cache.applyEvents(events);
+    if (snapshotState === 'received' && cache.hasGap(lastRevision)) void resynchronize();
+  });
+
   // A stale detail holds up the renewal, which need not then wait for another heartbeat.
   cache.subscribeToDetailReplies(() => {
     if (snapshotState === 'received' && lastHeartbeat) renewLiveStatus(lastHeartbeat);
@@ -80,12 +87,9 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
 
   return {
     resynchronize,
-    handleEvent(event) {
-      lastRevision = event.payload.revision;
-      cache.applyEvent(event);
-      if (snapshotState === 'received' && cache.hasGap(lastRevision)) void resynchronize();
-    },
+    handleEvent: (event) => batcher.addEvent(event),
     handleHeartbeat(heartbeat, lagMs) {
+      batcher.flushEvents();
       lastHeartbeat = heartbeat;
       lastRevision = heartbeat.revision;
       serverClock.setOffsetMs(Date.parse(heartbeat.serverTime) + lagMs - services.getNowMs());
@@ -97,6 +101,7 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
       requestNumber++;
       snapshotState = 'required';
       lastHeartbeat = null;
+      batcher.flushEvents();
       clearTimeout(staleTimer);
       connectionStore.setState({ status });
     },

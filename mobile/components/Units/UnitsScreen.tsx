@@ -6,7 +6,7 @@ import { useUser } from '@/api/session';
 import { useFilteredUnits, useUnits } from '@/api/units';
 import { formatCount } from '@/models/plural';
 import { isTimerExpired } from '@/models/timer';
-import { matchesUnitListFilter, sortUnits } from '@/models/unit';
+import { matchesUnitListFilter, sortExpiredFirst } from '@/models/unit';
 import { CallPane, useCallSelection } from '../CallDetail/CallPane';
 import { BoardPlaceholder } from '../Calls/BoardPlaceholder';
 import { FiltersButton, useFilterSummary } from '../Filters/FiltersButton';
@@ -29,7 +29,7 @@ export function UnitsScreen(): ReactNode {
   const { selectedCallId, selectCall, clearSelection } = useCallSelection();
 
   const shownUnits = (units ?? []).filter((unit) => matchesUnitListFilter(unit, filter, nowMs));
-  const rows = sortUnits(shownUnits, nowMs).map((unit) => ({
+  const rows = sortExpiredFirst(shownUnits, nowMs).map((unit) => ({
     // A new key keeps a unit that moves to the top from dragging the scroll position along.
     key: `${isTimerExpired(unit, nowMs)}:${unit.id}`,
     layoutSignature: `${unit.status} ${unit.currentCallId}`,

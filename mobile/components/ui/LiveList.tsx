@@ -23,7 +23,7 @@ import { useHeldValue } from './useHeldValue';
  */
 const TOP_ROW: LiveRow = { key: 'top', layoutSignature: '' };
 
-const RENDERED_SCREEN_COUNT = 7;
+const RENDERED_SCREEN_COUNT = 5;
 
 /** One entry for each recent update: the index from which that update moved rows. */
 type MovementStore = StoreApi<{ movedIndexes: number[] }>;

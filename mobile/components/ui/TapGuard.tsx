@@ -10,9 +10,16 @@ interface TapBlockerProps {
   children: ReactNode;
 }
 
-/** While blocking, the view takes touches itself, so they reach neither its children nor what is behind. */
+/** While blocking, a transparent cover takes the touches. Scrolling still works through it. */
 export function TapBlocker({ isBlocking, style, children }: TapBlockerProps): ReactNode {
-  return <View style={[style, isBlocking && styles.blocking]}>{children}</View>;
+  return (
+    <View style={style}>
+      {children}
+      {isBlocking && (
+        <View collapsable={false} testID="tap-blocker" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
 }
 
 interface TapGuardProps extends Omit<TapBlockerProps, 'isBlocking'> {
@@ -29,5 +36,3 @@ export function TapGuard({ signature, ...blockerProps }: TapGuardProps): ReactNo
   }, [signature]);
   return <TapBlocker isBlocking={signature !== settledSignature} {...blockerProps} />;
 }
-
-const styles = StyleSheet.create({ blocking: { pointerEvents: 'box-only' } });

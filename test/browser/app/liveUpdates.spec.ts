@@ -49,7 +49,7 @@ test('a row that has just appeared does not take a tap aimed at the previous one
       result: new Promise<boolean>((resolve) => {
         new MutationObserver(() => {
           const target = document.elementFromPoint(point.x, point.y)!;
-          if (target.textContent!.includes('Shots fired'))
+          if (target.parentElement!.textContent!.includes('Shots fired'))
             resolve(target.closest('[role=button]') !== null);
         }).observe(document.body, { subtree: true, childList: true, attributes: true });
       }),
