@@ -59,15 +59,20 @@ export type FieldAction = z.infer<typeof fieldActionSchema>;
 export const actionsQuerySchema = z.object({
   after: z
     .string()
-    .regex(/^(0|\d{1,15}-[0-9a-f]{8})$/, 'Must be a cursor from an earlier reply')
+    .regex(/^(0|\d{1,15}-[0-9a-f]{8})?$/, 'Must be a cursor from an earlier reply')
+    .overwrite((cursor) => cursor || INITIAL_CURSOR)
     .default(INITIAL_CURSOR)
-    .describe('The `cursor` of the previous reply. Omit it to start at the oldest action.'),
+    .describe(
+      'The `cursor` of the previous reply. Without one, the reply starts at the oldest action.',
+    ),
   wait: z.coerce
     .number()
     .min(0)
-    .max(MAX_ACTION_WAIT_SECONDS)
+    .overwrite((seconds) => Math.min(seconds, MAX_ACTION_WAIT_SECONDS))
     .default(0)
-    .describe('Seconds to wait for an action when there is none yet.'),
+    .describe(
+      `Seconds to wait for an action when there is none yet, capped at ${MAX_ACTION_WAIT_SECONDS}.`,
+    ),
 });
 
 export const actionsReplySchema = z.object({

@@ -31,7 +31,7 @@ export function countLinkItems(body: unknown): number {
   return lists.reduce((itemCount, list) => itemCount + list.length, 0);
 }
 
-/** Strict, because ignoring a misspelt list name would silently drop its warrants or calls. */
+/** Strict, because ignoring a misspelled list name would silently drop its warrants or calls. */
 export const linkChangesSchema = z
   .strictObject({ system: systemItemSchema, ...listSchemas, removed: z.array(removalSchema) })
   .partial();

@@ -1,25 +1,14 @@
 import type { AgencyUpdate, LookupKey } from '@watchlamp/contract/administration/agency';
 import type { LinkChanges } from '@watchlamp/contract/link/changes';
-import { sql } from 'kysely';
 import { incrementAgencyVersion } from '../agency/actions';
 import { getAgency, getAgencySettings } from '../agency/queries';
+import { assertTimeZoneSupported } from '../agency/timeZone';
 import { listChangedFields, type ChangedField } from '../audit/changedFields';
 import { lockBoard } from '../board/boardLock';
 import { refreshBoard } from '../board/publishChanges';
 import type { Database, Transaction } from '../database/schema';
 import { RequestError } from '../http/requestError';
 import { applyLinkChanges } from '../link/applyLinkChanges';
-
-/** PostgreSQL has its own time zone list, and warning queries would fail on a name that it lacks. */
-async function assertTimeZoneSupported(database: Database, timeZone: string): Promise<void> {
-  const { rows } = await sql`
-    select name from pg_timezone_names where lower(name) = lower(${timeZone})
-  `.execute(database);
-  if (rows.length === 0) {
-    const message = `timeZone: The database server does not know "${timeZone}"`;
-    throw new RequestError(400, 'invalid_request', message);
-  }
-}
 
 export async function updateAgency(
   transaction: Transaction,

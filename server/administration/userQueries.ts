@@ -65,6 +65,11 @@ export async function listUsers(
   return { users, counts };
 }
 
+export async function listUnitIds(database: Database): Promise<string[]> {
+  const units = await database.selectFrom('publishedUnits').select('id').orderBy('id').execute();
+  return units.map(({ id }) => id);
+}
+
 /** Lists every open session, followed by the most recently used ended ones. */
 export async function getUserDetail(
   database: Database,

@@ -1,3 +1,4 @@
+import { unitIdsReplySchema } from '@watchlamp/contract/administration/units';
 import {
   newUserSchema,
   userDetailSchema,
@@ -13,7 +14,7 @@ import { listChangedFields } from '../audit/changedFields';
 import type { ServerContext } from '../context';
 import { defineRoute, type Route } from '../http/route';
 import { userParamsSchema } from './params';
-import { getUserDetail, listUsers } from './userQueries';
+import { getUserDetail, listUnitIds, listUsers } from './userQueries';
 
 const STATE_CHANGES = [
   { name: 'disable', summary: 'Disable a user and end their sessions', applyChange: disableUser },
@@ -42,6 +43,15 @@ export function createUserRoutes({ database }: ServerContext): Route[] {
       params: userParamsSchema,
       reply: userDetailSchema,
       handle: ({ params, now }) => getUserDetail(database, params.id, now),
+    }),
+    defineRoute({
+      method: 'GET',
+      path: '/admin/api/units',
+      summary: 'List the IDs of the units that the agency’s system has sent',
+      access: 'administrator',
+      audit: { none: 'A lookup list with no personal data' },
+      reply: unitIdsReplySchema,
+      handle: async () => ({ unitIds: await listUnitIds(database) }),
     }),
     defineRoute({
       method: 'POST',

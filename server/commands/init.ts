@@ -3,6 +3,7 @@ import { labelSchema } from '@watchlamp/contract/primitives';
 import type { Command } from 'commander';
 import { z } from 'zod';
 import { initializeAgency } from '../agency/actions';
+import { assertTimeZoneSupported } from '../agency/timeZone';
 import { lockBoard } from '../board/boardLock';
 import { refreshBoard } from '../board/publishChanges';
 import { auditCommand, runWithDatabase } from './commandContext';
@@ -20,6 +21,7 @@ export function registerInitCommand(program: Command): void {
       await runWithDatabase(({ database, clock }) =>
         database.transaction().execute(async (transaction) => {
           const now = clock.getNow();
+          await assertTimeZoneSupported(transaction, identity.timeZone);
           await lockBoard(transaction);
           await initializeAgency(transaction, identity);
           // A new time zone can change which warnings are still active on open calls.

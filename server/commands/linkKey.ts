@@ -18,7 +18,7 @@ export function registerLinkKeyCommands(program: Command): void {
         const now = clock.getNow();
         const { key } = await database.transaction().execute(async (transaction) => {
           const created = await createLinkKey(transaction, name, now);
-          const subject = { targetType: 'linkKey', targetId: created.id, detail: { name } };
+          const subject = { targetType: 'linkKey', targetId: created.id, targetLabel: name };
           await auditCommand(transaction, { action: 'linkKey.create', ...subject }, now);
           return created;
         });

@@ -7,7 +7,7 @@ interface SettingRowProps {
   icon: LucideIcon;
   color?: string;
   title: string;
-  description: string;
+  description: ReactNode;
   /** Buttons. They move below the text when the row is narrow. */
   children?: ReactNode;
 }

@@ -18,12 +18,21 @@ const DETAIL_PHRASES: Record<string, string[]> = {
   'useNoticeAcknowledged=true': ['Use notice acknowledged'],
 };
 
+const FIELD_LABELS: Record<string, string> = {
+  dob: 'Date of birth',
+  sha256: 'SHA-256',
+  vin: 'VIN',
+};
+
+/** Listed last, because they would fill the collapsed cell. jsonb does not keep the key order. */
+const IDENTIFIER_FIELDS = ['attachmentId', 'resultIds', 'sha256', 'userIds'];
+
 /** Turns `resultCount` into "Result count". */
 export function formatFieldName(name: string): string {
   const words = name
     .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
     .replace(/\bid(?=s?$)/, 'ID');
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return FIELD_LABELS[name] ?? words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 function formatValue(value: unknown): string {
@@ -39,8 +48,11 @@ function formatValue(value: unknown): string {
 
 export function listDetailLines(detail: object): string[] {
   if ('message' in detail && 'route' in detail) return [detail.message, detail.route].map(String);
-  return Object.entries(detail).flatMap(([name, value]: [string, unknown]) => {
-    if (value === null || (Array.isArray(value) && value.length === 0)) return [];
+  const entries: [string, unknown][] = Object.entries(detail).sort(
+    ([left], [right]) => IDENTIFIER_FIELDS.indexOf(left) - IDENTIFIER_FIELDS.indexOf(right),
+  );
+  return entries.flatMap(([name, value]) => {
+    if (value === null || value === '' || (Array.isArray(value) && value.length === 0)) return [];
     if (name === 'changes' && Array.isArray(value)) return value.map(formatValue);
     if (name === 'query' && typeof value === 'object') return listDetailLines(value);
     return (

@@ -48,7 +48,13 @@ function DeviceRow({ session }: { session: DeviceSession }): ReactNode {
       icon={icon}
       color={session.isOpen ? 'green' : 'gray'}
       title={name}
-      description={`Last active ${formatTime(session.lastActiveAt)}`}
+      description={
+        <>
+          Signed in {formatTime(session.createdAt)}
+          <br />
+          Last active {formatTime(session.lastActiveAt)}
+        </>
+      }
     >
       {session.isOpen ? (
         <Button variant="default" loading={request.isPending} onClick={confirmEnd}>

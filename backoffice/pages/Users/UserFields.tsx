@@ -1,6 +1,7 @@
 import { Checkbox, Divider, SimpleGrid, Stack, Switch, TextInput } from '@mantine/core';
 import { PERMISSIONS, type Permission } from '@watchlamp/contract/users';
 import type { ReactNode } from 'react';
+import { UnitInput } from './UnitInput';
 import { useUserFormContext } from './userForm';
 
 const PERMISSION_LABELS: Record<Permission, string> = {
@@ -17,12 +18,7 @@ export function UserFields(): ReactNode {
     <>
       <TextInput label="Name" autoComplete="off" {...form.getInputProps('displayName')} />
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        <TextInput
-          label="Unit"
-          description="Optional. Exactly as in dispatch."
-          autoComplete="off"
-          {...form.getInputProps('unitId')}
-        />
+        <UnitInput />
         <TextInput
           label="Email"
           description="Optional. For password codes."

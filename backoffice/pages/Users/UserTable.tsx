@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { createSearchParams, Link } from 'react-router';
 import { useTimeFormatter } from '../../components/ui/useTimeFormatter';
 import classes from './UserTable.module.css';
-import { AccessTags, SignInTag } from './UserTags';
+import { AccessTags, SignInTag, UnitLabel } from './UserTags';
 
 export function UserTable({ users }: { users: ManagedUser[] }): ReactNode {
   const formatTime = useTimeFormatter();
@@ -13,7 +13,7 @@ export function UserTable({ users }: { users: ManagedUser[] }): ReactNode {
       <Table.Thead>
         <Table.Tr>
           <Table.Th>User</Table.Th>
-          <Table.Th>Unit</Table.Th>
+          <Table.Th miw={88}>Unit</Table.Th>
           <Table.Th visibleFrom="sm">Access</Table.Th>
           <Table.Th visibleFrom="sm">Sign-in</Table.Th>
           <Table.Th visibleFrom="lg">Last signed in</Table.Th>
@@ -52,11 +52,7 @@ export function UserTable({ users }: { users: ManagedUser[] }): ReactNode {
               </Group>
             </Table.Td>
             <Table.Td>
-              {user.unitId ?? (
-                <Text size="sm" c="dimmed">
-                  –
-                </Text>
-              )}
+              <UnitLabel unitId={user.unitId} />
             </Table.Td>
             <Table.Td visibleFrom="sm">
               <Group gap={4}>

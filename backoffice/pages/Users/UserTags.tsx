@@ -1,7 +1,40 @@
+import { Group, Text } from '@mantine/core';
 import type { ManagedUser } from '@watchlamp/contract/administration/users';
-import { Ban, Hourglass, KeyRound, Lock, ShieldCheck, Smartphone, UserCog } from 'lucide-react';
+import {
+  Ban,
+  Hourglass,
+  KeyRound,
+  Lock,
+  ShieldCheck,
+  Smartphone,
+  TriangleAlert,
+  UserCog,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
+import { useUnitIds } from '../../api/units';
 import { Tag } from '../../components/ui/Tag';
+
+/** Flags a unit that dispatch has not sent, because a mistyped one never gets an assignment. */
+export function UnitLabel({ unitId }: Pick<ManagedUser, 'unitId'>): ReactNode {
+  const unitIds = useUnitIds().data;
+  if (unitId === null) {
+    return (
+      <Text size="sm" c="dimmed">
+        –
+      </Text>
+    );
+  }
+  return (
+    <Group gap={6}>
+      <Text size="sm">{unitId}</Text>
+      {unitIds?.includes(unitId) === false && (
+        <Tag icon={TriangleAlert} color="yellow">
+          Unknown
+        </Tag>
+      )}
+    </Group>
+  );
+}
 
 export function AccessTags({ user }: { user: ManagedUser }): ReactNode {
   return (

@@ -10,7 +10,7 @@ test.beforeEach(async ({ page, server }) => {
       { id: 'P2', lastName: 'Marsh', firstName: 'Rosa' },
     ],
   });
-  await (await server.addSignedInUser('diaz')).get('/search?type=person&lastName=quill');
+  await (await server.addSignedInUser('diaz')).get('/search?type=person&lastName=quill&firstName=');
   await (await server.addSignedInUser('chen')).get('/records/person/P1');
   await (await server.addSignedInUser('okafor')).get('/records/person/P2');
   await openBackOffice(page, server, '/audit');
@@ -24,6 +24,10 @@ test('one search by name shows who viewed or searched for a person', async ({ pa
     /Record viewed.*Officer chen/,
     /Records searched.*Officer diaz/,
   ]);
+});
+
+test('a search entry shows its non-empty terms first and its result IDs last', async ({ page }) => {
+  await expect(page.getByText('Last name: quill · Result count: 1 · Result IDs: P1')).toBeVisible();
 });
 
 test('the export holds the filtered entries', async ({ page }) => {

@@ -23,6 +23,26 @@ test('an administrator finds a user and changes their unit and permissions', asy
   expect(login.body.user.permissions).toEqual(['viewStateReturn', 'attach']);
 });
 
+test('only a unit that dispatch has not sent is tagged as unknown', async ({ page, server }) => {
+  await server.link.sendChanges({ units: [{ id: 'K9', zoneId: 'A' }] });
+  await server.addUser('diaz', { unitId: 'k9' });
+  await server.addUser('chen', { unitId: 'K9' });
+
+  await openBackOffice(page, server);
+
+  await expect(page.getByRole('row', { name: 'diaz' })).toContainText('Unknown');
+  await expect(page.getByRole('row', { name: 'chen' })).not.toContainText('Unknown');
+});
+
+test('the unit field suggests dispatch’s spelling', async ({ page, server }) => {
+  await server.link.sendChanges({ units: [{ id: 'K9', zoneId: 'A' }] });
+  await openBackOffice(page, server, '/users?add');
+
+  await fillFields(page, { Unit: 'k9' });
+
+  await expect(page.getByRole('option')).toHaveText('K9');
+});
+
 test('a refused save keeps what was typed and names the cause', async ({ page, server }) => {
   await openBackOffice(page, server, '/users?add');
 

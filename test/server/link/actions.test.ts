@@ -1,5 +1,9 @@
 import { getEventListeners } from 'node:events';
-import { MAX_ACTIONS_PER_REPLY } from '@watchlamp/contract/link/actions';
+import {
+  actionsQuerySchema,
+  MAX_ACTION_WAIT_SECONDS,
+  MAX_ACTIONS_PER_REPLY,
+} from '@watchlamp/contract/link/actions';
 import { recordFieldAction } from '@watchlamp/server/link/fieldActions';
 import { expect } from 'vitest';
 import { createLinkClient } from '../../../dev/linkClient';
@@ -150,10 +154,22 @@ test('a cursor from before a restore is refused even after new actions pass it',
   expect([reply.status, reply.body.error.code]).toEqual([409, 'unknown_cursor']);
 });
 
+test('an empty cursor starts at the oldest action', async ({ server }) => {
+  await recordCommentActions(server, ['a', 'b']);
+
+  const reply = await server.createClient(server.linkKey).get('/link/actions?after=');
+
+  expect(getActionIds(reply.body)).toEqual(['a', 'b']);
+});
+
+test('a wait above the limit is capped', () => {
+  expect(actionsQuerySchema.parse({ wait: '300' }).wait).toBe(MAX_ACTION_WAIT_SECONDS);
+});
+
 test.for([
   ['after=yesterday', /^after: /],
   ['after=%D1', /not percent-encoded UTF-8/],
-  ['wait=51', /^wait: /],
+  ['wait=-1', /^wait: /],
   ['wait=soon', /^wait: /],
 ])('the query %s is refused with its cause', async ([query, expectedMessage], { server }) => {
   const reply = await server.createClient(server.linkKey).get(`/link/actions?${query}`);

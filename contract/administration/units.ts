@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const unitIdsReplySchema = z.object({ unitIds: z.array(z.string()) });
