@@ -18,7 +18,9 @@ function getProductionDependencies(): Record<string, string> {
 
 async function bundleServer(): Promise<void> {
   await build({
-    entryPoints: [resolveFromRoot('server/main.ts'), resolveFromRoot('server/admin.ts')],
+    entryPoints: ['main', 'admin', 'importMain'].map((name) =>
+      resolveFromRoot(`server/${name}.ts`),
+    ),
     outdir: SERVER_DIRECTORY,
     bundle: true,
     platform: 'node',

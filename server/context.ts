@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { SessionAuthenticator } from './accounts/authenticateSession';
 import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Notifications } from './database/notifications';
@@ -13,6 +14,9 @@ export interface ServerContext {
   logger: Logger;
   database: Database;
   notifications: Notifications;
+  authenticateSession: SessionAuthenticator;
+  /** The module that is forked for a back-office import. Without it, imports run in this process. */
+  importEntryPoint?: string;
   /** Aborted when the server begins to close, so that long-running work can stop early. */
   shutdownSignal: AbortSignal;
 }

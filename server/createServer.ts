@@ -3,6 +3,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import fastifyMultipart from '@fastify/multipart';
 import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import { createSessionAuthenticator } from './accounts/authenticateSession';
 import type { ServerContext } from './context';
 import { connectDatabase } from './database/connect';
 import { listenForNotifications } from './database/notifications';
@@ -20,7 +21,7 @@ import { createRoutes } from './routes';
 
 export interface ServerOptions extends Pick<
   ServerContext,
-  'config' | 'clock' | 'mailer' | 'logger'
+  'config' | 'clock' | 'mailer' | 'logger' | 'importEntryPoint'
 > {
   /** The built back office. Null serves the API alone. */
   backOfficeDirectory: string | null;
@@ -50,14 +51,24 @@ async function prepareDatabase({ config, logger }: ServerOptions): Promise<Datab
 }
 
 export async function createServer(options: ServerOptions): Promise<WatchlampServer> {
-  const { config, clock, mailer, logger, backOfficeDirectory } = options;
+  const { config, clock, mailer, logger, importEntryPoint, backOfficeDirectory } = options;
   await prepareAttachmentsDirectory(config.ATTACHMENTS_DIR);
   const database = await prepareDatabase(options);
   const notifications = await listenForNotifications(config.DATABASE_URL, logger);
   const shutdown = new AbortController();
   const shutdownSignal = shutdown.signal;
   setMaxListeners(0, shutdownSignal);
-  const context = { config, clock, mailer, logger, database, notifications, shutdownSignal };
+  const context: ServerContext = {
+    config,
+    clock,
+    mailer,
+    logger,
+    database,
+    notifications,
+    shutdownSignal,
+    importEntryPoint,
+    authenticateSession: await createSessionAuthenticator(database, clock, config.SESSION_SECRET),
+  };
 
   const http = await createFastify(context);
   const liveBoard = await startLiveBoard(http.server, context);

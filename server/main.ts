@@ -1,3 +1,4 @@
+import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { createSystemClock } from './clock';
@@ -21,6 +22,9 @@ async function startServer(): Promise<void> {
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : null,
     // The build writes the back office beside this entry point's bundle.
     backOfficeDirectory: fileURLToPath(new URL('backoffice', import.meta.url)),
+    importEntryPoint: fileURLToPath(
+      new URL(`importMain${extname(import.meta.url)}`, import.meta.url),
+    ),
   });
   const listenOptions = { host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG };
   await http.listen(listenOptions).catch((error: Error) => {

@@ -1,16 +1,13 @@
 import {
-  SESSION_END_MESSAGES,
   SESSION_IDLE_TIMEOUT_MS,
   SESSION_LIFETIME_MS,
   type SessionEndReason,
 } from '@watchlamp/contract/sessions';
 import type { User } from '@watchlamp/contract/users';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { SignJWT } from 'jose';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
 import { sendNotification } from '../database/notifications';
 import type { Database, Transaction } from '../database/schema';
-import { RequestError } from '../http/requestError';
 import type { SessionKind } from './tables';
 
 export interface Session {
@@ -22,10 +19,6 @@ export interface Session {
 export interface SessionState extends Session {
   /** Null while the session is valid. */
   endReason: SessionEndReason | null;
-}
-
-function createSessionError(reason: SessionEndReason): RequestError {
-  return new RequestError(401, reason, SESSION_END_MESSAGES[reason]);
 }
 
 export function findEndReason(
@@ -70,34 +63,6 @@ export async function getSessionStates(
       endReason: hasRole && row.disabledAt === null ? findEndReason(row, now) : 'session_ended',
     };
   });
-}
-
-async function readSessionId(token: string, secret: string, now: Date): Promise<string> {
-  try {
-    const { payload } = await jwtVerify<{ sid: string }>(token, Buffer.from(secret), {
-      algorithms: ['HS256'],
-      requiredClaims: ['sid'],
-      currentDate: now,
-    });
-    return payload.sid;
-  } catch (error) {
-    throw createSessionError(
-      error instanceof errors.JWTExpired ? 'session_expired' : 'session_ended',
-    );
-  }
-}
-
-/** Throws a 401 RequestError whose code is a SessionEndReason. */
-export async function authenticateSession(
-  { database, clock, config }: ServerContext,
-  token: string,
-): Promise<Session> {
-  const now = clock.getNow();
-  const sessionId = await readSessionId(token, config.SESSION_SECRET, now);
-  const [session] = await getSessionStates(database, [sessionId], now);
-  if (!session) throw createSessionError('session_ended');
-  if (session.endReason) throw createSessionError(session.endReason);
-  return session;
 }
 
 /** Returns the signed token that names the new session row. */

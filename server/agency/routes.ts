@@ -1,10 +1,12 @@
 import { agencySchema } from '@watchlamp/contract/agency';
 import { serverInfoSchema } from '@watchlamp/contract/release';
+import { coalesceRuns } from '../coalesceRuns';
 import type { ServerContext } from '../context';
 import { defineRoute, type Route } from '../http/route';
 import { getAgency, getServerInfo } from './queries';
 
 export function createAgencyRoutes({ database }: ServerContext): Route[] {
+  const readAgency = coalesceRuns(() => getAgency(database));
   return [
     defineRoute({
       method: 'GET',
@@ -22,7 +24,7 @@ export function createAgencyRoutes({ database }: ServerContext): Route[] {
       access: 'officer',
       audit: { none: 'Lookup lists with no personal data' },
       reply: agencySchema,
-      handle: () => getAgency(database),
+      handle: readAgency,
     }),
   ];
 }

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
-import { coalesceRuns } from './coalesceRuns';
+import { coalesceRuns } from '../coalesceRuns';
 
 const ENTITY_QUERIES = {
   calls: sql`select string_agg(call::text, ',' order by id collate "C") from published_calls where is_open`,

@@ -1,5 +1,4 @@
 import type { FastifyRequest } from 'fastify';
-import { authenticateSession } from '../accounts/sessions';
 import type { Actor } from '../audit/auditLog';
 import type { ServerContext } from '../context';
 import { authenticateLinkKey } from '../link/keys';
@@ -24,7 +23,7 @@ export async function authenticateRequest(
   }
   return access === 'link'
     ? authenticateLinkKey(context.database, credential, context.clock.getNow())
-    : authenticateSession(context, credential);
+    : context.authenticateSession(credential);
 }
 
 export function authorizeCaller(caller: Caller, { access, permission }: Route): void {

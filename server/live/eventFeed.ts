@@ -4,7 +4,7 @@ import {
   type Heartbeat,
 } from '@watchlamp/contract/events';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { coalesceRuns } from '../board/coalesceRuns';
+import { coalesceRuns } from '../coalesceRuns';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
 import { getLinkLastHeardAt } from '../link/keys';

@@ -1,7 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import { HEARTBEAT_INTERVAL_MS } from '@watchlamp/contract/events';
 import { Server } from 'socket.io';
-import { coalesceRuns } from '../board/coalesceRuns';
+import { coalesceRuns } from '../coalesceRuns';
 import { refreshExpiredBriefs } from '../board/staleBriefs';
 import type { ServerContext } from '../context';
 import { connectDatabase } from '../database/connect';

@@ -1,11 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
-import {
-  authenticateSession,
-  getSessionStates,
-  type Session,
-  type SessionState,
-} from '../accounts/sessions';
+import { getSessionStates, type Session, type SessionState } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/requestError';
 
@@ -33,7 +28,7 @@ export async function authenticateSocket(
   if (typeof token !== 'string') return new Error('unauthenticated');
   try {
     const checkTime = performance.now();
-    const session = await authenticateSession(context, token);
+    const session = await context.authenticateSession(token);
     if (session.kind !== 'officer') return new Error('wrong_session_kind');
     socket.data = { session, checkTime };
     return undefined;

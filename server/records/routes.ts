@@ -5,6 +5,7 @@ import {
   recordParamsSchema,
 } from '@watchlamp/contract/recordDetail';
 import { searchQuerySchema, searchReplySchema } from '@watchlamp/contract/search';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { defineRoute, type Route } from '../http/route';
 import { describeRecordView, describeSearch } from './auditSubjects';
@@ -12,7 +13,11 @@ import { getInvolvementPage } from './involvements';
 import { getRecord, getRecordDetail } from './recordDetail';
 import { searchRecords } from './search/searchRecords';
 
+/** A burst of searches must leave database connections and processor time for dispatches. */
+const MAX_CONCURRENT_SEARCH_COUNT = 4;
+
 export function createRecordRoutes({ database }: ServerContext): Route[] {
+  const queueSearch = pLimit(MAX_CONCURRENT_SEARCH_COUNT);
   return [
     defineRoute({
       method: 'GET',
@@ -23,7 +28,7 @@ export function createRecordRoutes({ database }: ServerContext): Route[] {
       query: searchQuerySchema,
       reply: searchReplySchema,
       async handle({ query, now, writeAudit }) {
-        const reply = await searchRecords(database, query, now);
+        const reply = await queueSearch(() => searchRecords(database, query, now));
         await writeAudit(database, describeSearch(query, reply));
         return reply;
       },

@@ -13,10 +13,15 @@ export interface UploadRun extends Pick<ImportRun, 'plan' | 'fileName' | 'isDryR
   runId: string;
 }
 
+type RunContext = Pick<
+  ServerContext,
+  'database' | 'clock' | 'config' | 'logger' | 'shutdownSignal'
+>;
+
 class RunStoppedError extends Error {}
 
 /** Runs an import to its end, and records its progress and outcome in the upload's row. */
-export async function executeRun(context: ServerContext, run: UploadRun): Promise<void> {
+export async function executeRun(context: RunContext, run: UploadRun): Promise<void> {
   const { database, clock, config, logger, shutdownSignal } = context;
   const paths = getUploadPaths(config, run.uploadId);
   let progress = createInitialProgress();

@@ -15,9 +15,9 @@ import { defineRoute, type Route } from '../../http/route';
 import { getAuditSubject } from '../auditSubject';
 import { assertMatchesComplete } from '../columns/matchProblems';
 import { claimUpload, planUpload, requestStop } from './actions';
-import { executeRun } from './executeRun';
 import { getUploadPaths } from './files';
 import { getUpload } from './queries';
+import { startRun } from './runProcess';
 
 export function createRunRoutes(context: ServerContext): Route[] {
   const { database, config, logger } = context;
@@ -38,7 +38,7 @@ export function createRunRoutes(context: ServerContext): Route[] {
         const upload = await database
           .transaction()
           .execute((transaction) => claimUpload(transaction, id, { runId, options, now }));
-        executeRun(context, {
+        startRun(context, {
           uploadId: id,
           runId,
           plan,

@@ -1,9 +1,12 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { pruneImports } from '@watchlamp/server/importer/pruneImports';
 import { getUploadsDirectory } from '@watchlamp/server/importer/uploads/files';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { addSignedInAdministrator } from '../../support/administrator';
+import { createHttpClient } from '../../support/httpClient';
+import { getNodeEnvironment, startServerProcess, waitForOutput } from '../../support/serverProcess';
 import { test as serverTest } from '../../support/serverTest';
 import type { TestServer } from '../../support/testServer';
 import { buildPersonLines, joinLines } from './importTest';
@@ -190,5 +193,44 @@ test.for([
     server.clock.advanceMinutes(hours * 60);
     await pruneImports(server.context);
     expect(await listUploadDirectories(server)).toHaveLength(expectedCount);
+  },
+);
+
+/** Starts the run on the production entry point, which forks a process for it. */
+async function startRunOnSecondNode(server: TestServer, token: string, path: string) {
+  const { subprocess, url } = await startServerProcess(getNodeEnvironment(server));
+  await createHttpClient(url, token).post(`${path}/run`, { isDryRun: false });
+  return { subprocess };
+}
+
+test('a forked run loads the file', async ({ client, server }) => {
+  const { path } = await client.uploadFile(CONTENT);
+  await startRunOnSecondNode(server, client.token, path);
+  expect(await client.waitForOutcome(path)).toMatchObject({
+    status: 'finished',
+    progress: { counts: { added: 1, refused: 1 } },
+  });
+});
+
+test.for(['SIGTERM', 'SIGKILL'] as const)(
+  'a forked run stops when its node receives %s',
+  async (signal, { client, server }) => {
+    const { path } = await client.uploadFile(joinLines('ID,Surname,DOB', buildPersonLines(20_000)));
+    await runWithPersonsLocked(server, async () => {
+      const { subprocess } = await startRunOnSecondNode(server, client.token, path);
+      await expect
+        .poll(async () => (await client.get(path)).body.progress.phase, { timeout: 60_000 })
+        .toBe('loading');
+      const shutdown =
+        signal === 'SIGTERM'
+          ? waitForOutput(subprocess, /Shutting down/)
+          : once(subprocess, 'exit');
+      subprocess.kill(signal);
+      await shutdown;
+    });
+    expect(await client.waitForOutcome(path)).toMatchObject({
+      status: 'failed',
+      failure: 'The server stopped before the end of the file.',
+    });
   },
 );

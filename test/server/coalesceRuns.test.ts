@@ -1,4 +1,4 @@
-import { coalesceRuns } from '@watchlamp/server/board/coalesceRuns';
+import { coalesceRuns } from '@watchlamp/server/coalesceRuns';
 import { expect, test, vi } from 'vitest';
 
 test('calls made during a run share one later run', async () => {
