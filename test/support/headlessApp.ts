@@ -35,14 +35,12 @@ export async function launchHeadlessApp(
       getRuntime().queryClient.getQueryData<CachedDetail>(getDetailKey(callId)),
     getQueuedComments: () => getRuntime().comments.lane.store.getState().items,
     async signIn(serverUrl: string, userId: string, password: string) {
-      await serversStore
-        .getState()
-        .saveCurrentServer({
-          id: serverUrl,
-          name: serverUrl,
-          baseUrl: serverUrl,
-          lastReleaseChecked: '6.3',
-        });
+      await serversStore.getState().saveCurrentServer({
+        id: serverUrl,
+        name: serverUrl,
+        baseUrl: serverUrl,
+        lastReleaseChecked: '6.3',
+      });
       const reply = await createApiClient({ transport, serverUrl }).sendRequest(loginReplySchema, {
         method: 'POST',
         url: '/auth/login',

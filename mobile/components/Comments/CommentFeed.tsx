@@ -30,14 +30,8 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
   const styles = useCommentsStyles();
   const [{ autoScroll }, changePrefs] = usePrefs();
   const entries = buildCommentFeed(call.id, comments ?? [], useQueuedComments());
-  const {
-    listRef,
-    listKey,
-    hasNewComments,
-    showNewComments,
-    handleScroll,
-    handleLayout,
-  } = useFeedScroll(call.id, entries.length, autoScroll);
+  const { listRef, listKey, hasNewComments, showNewComments, handleScroll, handleLayout } =
+    useFeedScroll(call.id, entries.length, autoScroll);
   useReadMark(call, comments ?? [], comments !== undefined && !hasNewComments);
 
   return (

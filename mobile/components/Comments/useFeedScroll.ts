@@ -28,7 +28,8 @@ export function useFeedScroll(
   const [isScrollRequested, setIsScrollRequested] = useState(false);
   const [scrollCount, setScrollCount] = useState(0);
   const [mount, setMount] = useState({
-    listKey: 0, maxCount: entryCount,
+    listKey: 0,
+    maxCount: entryCount,
   });
 
   // FlashList throws on a layout event for a row that is past the end of shortened data.
