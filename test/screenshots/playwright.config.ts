@@ -1,0 +1,3 @@
+import baseConfig from '../../playwright.config';
+
+export default { ...baseConfig, testDir: '.', globalSetup: '../browser/support/globalSetup.ts' };
