@@ -8,7 +8,8 @@ export const UPLOAD_TOO_LARGE_MESSAGE =
 export const IMPORT_RETENTION_HOURS = 24;
 const MAX_JOINED_COLUMN_COUNT = 20;
 
-export const IMPORT_KINDS = [
+/** The kinds that the back office imports. */
+export const UPLOAD_KINDS = [
   'persons',
   'vehicles',
   'properties',
@@ -22,8 +23,20 @@ export const IMPORT_KINDS = [
   'dispositions',
   'users',
 ] as const;
-export const importKindSchema = z.enum(IMPORT_KINDS);
-export type ImportKind = z.infer<typeof importKindSchema>;
+export const uploadKindSchema = z.enum(UPLOAD_KINDS);
+export type UploadKind = z.infer<typeof uploadKindSchema>;
+
+/** For the command only: any administrator can preview an upload, whatever their permissions. */
+export const CALL_IMPORT_KINDS = [
+  'calls',
+  'assignments',
+  'comments',
+  'stateReturns',
+  'callerLocations',
+] as const;
+
+export const IMPORT_KINDS = [...UPLOAD_KINDS, ...CALL_IMPORT_KINDS] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 const nameSchema = createTextSchema(MAX_LABEL_LENGTH);
 
@@ -74,7 +87,7 @@ export type ImportCounts = ImportProgress['counts'];
 
 export const importUploadSchema = z.object({
   id: z.uuid(),
-  kind: importKindSchema,
+  kind: uploadKindSchema,
   fileName: z.string(),
   sizeBytes: z.int(),
   createdBy: z.string(),
@@ -115,7 +128,7 @@ export const importPreviewSchema = z.object({
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
-export const importUploadQuerySchema = z.object({ kind: importKindSchema });
+export const importUploadQuerySchema = z.object({ kind: uploadKindSchema });
 export const importUploadParamsSchema = z.object({ id: z.uuid().toLowerCase() });
 
 /** `names.csv` gives `names.refused.csv`, or `names.2.refused.csv` for `copyNumber` 2. */

@@ -3,7 +3,7 @@ import {
   importPreviewSchema,
   importUploadListSchema,
   importUploadSchema,
-  type ImportKind,
+  type UploadKind,
   type ImportOptions,
   type ImportPreview,
   type ImportRunOptions,
@@ -20,7 +20,7 @@ const UPLOAD_LIST_KEY = [...UPLOADS_KEY, 'list'];
 const POLL_INTERVAL_MS = 700;
 
 interface FileUpload {
-  kind: ImportKind;
+  kind: UploadKind;
   file: File;
   onProgress: (fraction: number) => void;
 }

@@ -5,7 +5,6 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  instantSchema,
   labelSchema,
   longTextSchema,
   MAX_LABEL_LENGTH,
@@ -13,7 +12,12 @@ import {
 } from '../primitives';
 import { releaseSchema } from '../release';
 import { timerMinutesSchema } from '../timers';
-import { linkItemSchema, optionalLabelSchema } from './item';
+import {
+  createOptionalSchema,
+  linkInstantSchema,
+  linkItemSchema,
+  optionalLabelSchema,
+} from './item';
 
 export const systemItemSchema = linkItemSchema.extend({
   release: releaseSchema,
@@ -36,17 +40,17 @@ export const dispatchItemSchemas = {
     // A call from an unknown location must still reach the field, so the address may be empty.
     address: createTextSchema(MAX_LABEL_LENGTH).trim(),
     zoneId: idSchema,
-    createdAt: instantSchema,
-    incidentId: idSchema.nullish(),
-    clearedAt: instantSchema.nullish(),
+    createdAt: linkInstantSchema,
+    incidentId: createOptionalSchema(idSchema),
+    clearedAt: createOptionalSchema(linkInstantSchema),
     disposition: optionalLabelSchema,
-    reopenedAt: instantSchema.nullish(),
+    reopenedAt: createOptionalSchema(linkInstantSchema),
   }),
   assignments: linkItemSchema.extend({
     callId: idSchema,
     unitId: idSchema,
     status: z.enum([...ASSIGNMENT_STATUSES, 'available']),
-    at: instantSchema,
+    at: linkInstantSchema,
     timerMinutes: timerMinutesSchema.nullish(),
   }),
   comments: linkItemSchema.extend({
@@ -55,13 +59,13 @@ export const dispatchItemSchemas = {
     authorId: idSchema,
     authorName: optionalLabelSchema,
     text: longTextSchema,
-    createdAt: instantSchema,
+    createdAt: linkInstantSchema,
   }),
   stateReturns: linkItemSchema.extend({
     id: idSchema,
     callId: idSchema,
     queryType: labelSchema,
-    receivedAt: instantSchema,
+    receivedAt: linkInstantSchema,
     // Shown verbatim, so leading spaces are not trimmed.
     body: createTextSchema(MAX_LONG_TEXT_LENGTH),
   }),
@@ -72,12 +76,12 @@ export const dispatchItemSchemas = {
     longitude: z.number().min(-180).max(180).nullish(),
     uncertaintyMeters: z.int32().nonnegative().nullish(),
     carrier: optionalLabelSchema,
-    receivedAt: instantSchema,
+    receivedAt: linkInstantSchema,
   }),
   hazards: linkItemSchema.extend({
     id: idSchema,
     address: labelSchema,
     text: longTextSchema,
-    activeUntil: dateSchema.nullish(),
+    activeUntil: createOptionalSchema(dateSchema),
   }),
 };

@@ -5,12 +5,16 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  instantSchema,
   labelSchema,
   longTextSchema,
 } from '../primitives';
 import { searchableTypeSchema } from '../records';
-import { linkItemSchema, optionalLabelSchema } from './item';
+import {
+  createOptionalSchema,
+  linkInstantSchema,
+  linkItemSchema,
+  optionalLabelSchema,
+} from './item';
 
 export const MAX_ALIAS_COUNT = 100;
 export const MAX_DESCRIPTION_LENGTH = 4000;
@@ -22,7 +26,7 @@ export const recordItemSchemas = {
     firstName: optionalLabelSchema,
     middleName: optionalLabelSchema,
     aliases: z.array(labelSchema).max(MAX_ALIAS_COUNT).nullish(),
-    dob: dateSchema.nullish(),
+    dob: createOptionalSchema(dateSchema),
     sex: optionalLabelSchema,
     licenseNumber: optionalLabelSchema,
     licenseState: optionalLabelSchema,
@@ -48,14 +52,14 @@ export const recordItemSchemas = {
   incidents: linkItemSchema.extend({
     id: idSchema,
     number: idSchema,
-    occurredAt: instantSchema,
+    occurredAt: linkInstantSchema,
     type: labelSchema,
     address: optionalLabelSchema,
   }),
   reports: linkItemSchema.extend({
     number: idSchema,
     title: optionalLabelSchema,
-    incidentId: idSchema.nullish(),
+    incidentId: createOptionalSchema(idSchema),
   }),
   warnings: linkItemSchema.extend({
     id: idSchema,
@@ -63,7 +67,7 @@ export const recordItemSchemas = {
     recordId: idSchema,
     kind: warningKindSchema,
     text: longTextSchema,
-    activeUntil: dateSchema.nullish(),
+    activeUntil: createOptionalSchema(dateSchema),
   }),
   involvements: linkItemSchema.extend({
     id: idSchema,

@@ -1,9 +1,12 @@
-import type { ImportUpload } from '@watchlamp/contract/import';
+import type { ImportKind } from '@watchlamp/contract/import';
 import type { AuditSubject } from '../audit/auditLog';
 
 export function getAuditSubject({
   kind,
   fileName,
-}: Pick<ImportUpload, 'kind' | 'fileName'>): AuditSubject {
+}: {
+  kind: ImportKind;
+  fileName: string;
+}): AuditSubject {
   return { targetType: 'import', targetId: kind, targetLabel: fileName };
 }

@@ -9,6 +9,13 @@ import {
   USER_FIELDS,
   ZONE_FIELDS,
 } from './columns/agencyFields';
+import {
+  ASSIGNMENT_FIELDS,
+  CALL_FIELDS,
+  CALLER_LOCATION_FIELDS,
+  COMMENT_FIELDS,
+  STATE_RETURN_FIELDS,
+} from './columns/callFields';
 import { UPDATED_AT_FIELD, type ImportField } from './columns/importField';
 import {
   INCIDENT_FIELDS,
@@ -36,7 +43,8 @@ export type LinkImportKind = Exclude<ImportKind, 'users'>;
 export interface KindDefinition {
   schema: z.ZodObject<Record<string, z.ZodType>>;
   fields: ImportField[];
-  keyField: string;
+  keyFields: [string, ...string[]];
+  tableName: string;
   batching: Batching;
 }
 
@@ -44,13 +52,15 @@ function defineLinkKind(
   kind: LinkImportKind,
   fields: ImportField[],
   batching: Batching,
-  keyField = 'id',
+  overrides: Partial<Pick<KindDefinition, 'keyFields' | 'tableName'>> = {},
 ): KindDefinition {
   return {
     schema: linkItemSchemas[kind],
     fields: [...fields, UPDATED_AT_FIELD],
-    keyField,
+    keyFields: ['id'],
+    tableName: kind,
     batching,
+    ...overrides,
   };
 }
 
@@ -63,17 +73,32 @@ export const KIND_DEFINITIONS: Record<ImportKind, KindDefinition> = {
   vehicles: defineLinkKind('vehicles', VEHICLE_FIELDS, RECORD_BATCHING),
   properties: defineLinkKind('properties', PROPERTY_FIELDS, RECORD_BATCHING),
   incidents: defineLinkKind('incidents', INCIDENT_FIELDS, RECORD_BATCHING),
-  reports: defineLinkKind('reports', REPORT_FIELDS, RECORD_BATCHING, 'number'),
+  reports: defineLinkKind('reports', REPORT_FIELDS, RECORD_BATCHING, { keyFields: ['number'] }),
   warnings: defineLinkKind('warnings', WARNING_FIELDS, RECORD_BATCHING),
   involvements: defineLinkKind('involvements', INVOLVEMENT_FIELDS, RECORD_BATCHING),
   hazards: defineLinkKind('hazards', HAZARD_FIELDS, DISPATCH_BATCHING),
   zones: defineLinkKind('zones', ZONE_FIELDS, DISPATCH_BATCHING),
   units: defineLinkKind('units', UNIT_FIELDS, DISPATCH_BATCHING),
-  dispositions: defineLinkKind('dispositions', DISPOSITION_FIELDS, DISPATCH_BATCHING, 'code'),
+  dispositions: defineLinkKind('dispositions', DISPOSITION_FIELDS, DISPATCH_BATCHING, {
+    keyFields: ['code'],
+  }),
+  calls: defineLinkKind('calls', CALL_FIELDS, DISPATCH_BATCHING),
+  assignments: defineLinkKind('assignments', ASSIGNMENT_FIELDS, DISPATCH_BATCHING, {
+    keyFields: ['callId', 'unitId', 'status', 'at'],
+    tableName: 'callFacts',
+  }),
+  comments: defineLinkKind('comments', COMMENT_FIELDS, DISPATCH_BATCHING, {
+    tableName: 'callComments',
+  }),
+  stateReturns: defineLinkKind('stateReturns', STATE_RETURN_FIELDS, DISPATCH_BATCHING),
+  callerLocations: defineLinkKind('callerLocations', CALLER_LOCATION_FIELDS, DISPATCH_BATCHING, {
+    keyFields: ['callId'],
+  }),
   users: {
     schema: importedUserSchema,
     fields: USER_FIELDS,
-    keyField: 'id',
+    keyFields: ['id'],
+    tableName: 'users',
     batching: DISPATCH_BATCHING,
   },
 };

@@ -58,7 +58,7 @@ export function loadRows(
   run: ImportRun,
   progress: ImportProgress,
 ): Promise<void> {
-  const { keyField, batching } = KIND_DEFINITIONS[run.plan.kind];
+  const { keyFields, batching } = KIND_DEFINITIONS[run.plan.kind];
   return runWithRepeatedKeyFinder(database, async (findRepeatedKeys) => {
     // The stream reads the next batch while the database looks for repeats in this one.
     const batches: AsyncIterable<Batch> = Readable.from(readBatches(run.plan), {
@@ -66,7 +66,7 @@ export function loadRows(
     });
     const pendingWrites: Promise<void>[] = [];
     try {
-      for await (const batch of removeRepeatedKeys(batches, keyField, findRepeatedKeys)) {
+      for await (const batch of removeRepeatedKeys(batches, keyFields, findRepeatedKeys)) {
         await recordRefusedRows(run, batch, progress);
         const write = writeBatch(database, run, batch, progress);
         // A rejection surfaces when the write is awaited in its turn.

@@ -1,7 +1,7 @@
 import { readDataRows } from './csv/openTable';
 import type { RefusedRow } from './csv/refusedRowsFile';
 import { isLayoutRow } from './csv/rowShape';
-import { KIND_DEFINITIONS } from './importKinds';
+import { KIND_DEFINITIONS, type ImportItem } from './importKinds';
 import type { ImportPlan } from './importPlan';
 import type { KeyedItem, RepeatedKeyFinder } from './repeatedKeys';
 import { createRowConverter } from './rowConverter';
@@ -23,8 +23,12 @@ function createBatch(bytesRead: number): Batch {
   return { validRows: [], refusedRows: [], repeatedCount: 0, skippedCount: 0, bytesRead };
 }
 
+function getKey(item: ImportItem, keyFields: string[]): string {
+  return keyFields.map((field) => item[field]).join(', ');
+}
+
 export async function* readBatches(plan: ImportPlan): AsyncGenerator<Batch> {
-  const { keyField, batching } = KIND_DEFINITIONS[plan.kind];
+  const { keyFields, batching } = KIND_DEFINITIONS[plan.kind];
   const convertRow = createRowConverter(plan);
   let batch = createBatch(0);
   for await (const { rows, bytesRead } of readDataRows(plan.table)) {
@@ -36,7 +40,7 @@ export async function* readBatches(plan: ImportPlan): AsyncGenerator<Batch> {
       const { line, cells } = row;
       const { item, cause } = convertRow(row);
       if (cause) batch.refusedRows.push({ line, cells, cause });
-      else batch.validRows.push({ line, cells, item, key: String(item[keyField]) });
+      else batch.validRows.push({ line, cells, item, key: getKey(item, keyFields) });
 
       const rowCount = batch.validRows.length + batch.refusedRows.length;
       if (rowCount >= batching.rowCount || bytesRead - batch.bytesRead >= MAX_BATCH_BYTES) {
@@ -54,7 +58,7 @@ export async function* readBatches(plan: ImportPlan): AsyncGenerator<Batch> {
  */
 export async function* removeRepeatedKeys(
   batches: AsyncIterable<Batch>,
-  keyField: string,
+  keyFields: string[],
   findRepeatedKeys: RepeatedKeyFinder,
 ): AsyncGenerator<Batch> {
   for await (const batch of batches) {
@@ -64,7 +68,7 @@ export async function* removeRepeatedKeys(
       if (repeat?.hasSameValues) {
         batch.repeatedCount++;
       } else if (repeat) {
-        const cause = `${keyField}: "${key}" is a duplicate of line ${repeat.firstLine}, with different values`;
+        const cause = `${keyFields.join(', ')}: "${key}" is a duplicate of line ${repeat.firstLine}, with different values`;
         batch.refusedRows.push({ line, cells, cause });
       }
     }

@@ -8,7 +8,14 @@ import { applyLinkChanges } from '../link/applyLinkChanges';
 import { KIND_DEFINITIONS, type ImportItem, type LinkImportKind } from './importKinds';
 
 /** These describe a message, not stored state, so leaving one out clears nothing. */
-const EVENT_FIELDS = ['updatedAt', 'inService'];
+const EVENT_FIELDS = [
+  'updatedAt',
+  'inService',
+  'clearedAt',
+  'disposition',
+  'reopenedAt',
+  'timerMinutes',
+];
 
 interface WriteOptions {
   kind: ImportKind;
@@ -23,18 +30,20 @@ async function addStoredValues(
   kind: LinkImportKind,
   items: ImportItem[],
 ): Promise<ImportItem[]> {
-  const { schema, keyField } = KIND_DEFINITIONS[kind];
+  const { schema, keyFields, tableName } = KIND_DEFINITIONS[kind];
   const absentFields = Object.keys(schema.shape).filter(
     (field) => !EVENT_FIELDS.includes(field) && items[0]?.[field] === undefined,
   );
   if (absentFields.length === 0) return items;
 
+  // Only assignments have a compound key, and their optional fields are all event fields.
+  const [keyField] = keyFields;
   const columns = sql.join([keyField, ...absentFields].map((field) => sql.id(field)));
   // The limit forces an index lookup per key, whatever the statistics of a fast-growing table say.
   const { rows } = await sql<ImportItem>`
     select stored.* from unnest(${items.map((item) => item[keyField])}::text[]) as incoming (key),
     lateral (
-      select ${columns} from ${sql.table(kind)} where ${sql.id(keyField)} = incoming.key limit 1
+      select ${columns} from ${sql.table(tableName)} where ${sql.id(keyField)} = incoming.key limit 1
     ) as stored
   `.execute(transaction);
   const storedByKey = new Map(rows.map((row) => [row[keyField], row]));
@@ -91,7 +100,9 @@ export async function writeItems(
 
 /** Without this, searches are planned for the table's old size until autovacuum reaches it. */
 export async function analyzeTables(database: Database, kind: ImportKind): Promise<void> {
-  const tableNames = kind === 'persons' ? [kind, 'alternateNames', 'nameSignatures'] : [kind];
+  const { tableName } = KIND_DEFINITIONS[kind];
+  const tableNames =
+    kind === 'persons' ? [tableName, 'alternateNames', 'nameSignatures'] : [tableName];
   const tables = sql.join(tableNames.map((name) => sql.table(name)));
   await database.transaction().execute(async (transaction) => {
     // The timeout that suits a request would report a complete import as failed.

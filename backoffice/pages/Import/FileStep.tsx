@@ -2,7 +2,7 @@ import { Button, Group, Input, Stack } from '@mantine/core';
 import {
   MAX_IMPORT_UPLOAD_BYTES,
   UPLOAD_TOO_LARGE_MESSAGE,
-  type ImportKind,
+  type UploadKind,
   type ImportUpload,
 } from '@watchlamp/contract/import';
 import { ArrowRight } from 'lucide-react';
@@ -25,7 +25,7 @@ export function FileStep({
 }: {
   onUploaded: (upload: ImportUpload) => void;
 }): ReactNode {
-  const [kind, setKind] = useState<ImportKind | null>(null);
+  const [kind, setKind] = useState<UploadKind | null>(null);
   const [file, setFile] = useState<File | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [sentFraction, setSentFraction] = useState(0);

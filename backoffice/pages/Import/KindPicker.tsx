@@ -1,14 +1,14 @@
 import { Radio, SimpleGrid, Text, ThemeIcon } from '@mantine/core';
-import { IMPORT_KINDS, importKindSchema, type ImportKind } from '@watchlamp/contract/import';
+import { UPLOAD_KINDS, uploadKindSchema, type UploadKind } from '@watchlamp/contract/import';
 import type { ReactNode } from 'react';
 import { ICON_SIZE } from '../../styles/theme';
 import classes from './Import.module.css';
 import { KIND_LABELS } from './importLabels';
 
 interface KindPickerProps {
-  value: ImportKind | null;
+  value: UploadKind | null;
   error: string | undefined;
-  onChange: (kind: ImportKind) => void;
+  onChange: (kind: UploadKind) => void;
 }
 
 export function KindPicker({ value, error, onChange }: KindPickerProps): ReactNode {
@@ -17,10 +17,10 @@ export function KindPicker({ value, error, onChange }: KindPickerProps): ReactNo
       label="What does the file hold?"
       value={value}
       error={error}
-      onChange={(kind) => onChange(importKindSchema.parse(kind))}
+      onChange={(kind) => onChange(uploadKindSchema.parse(kind))}
     >
       <SimpleGrid cols={{ base: 2, md: 3, lg: 4 }} spacing="xs" my={6}>
-        {IMPORT_KINDS.map((kind) => {
+        {UPLOAD_KINDS.map((kind) => {
           const { label, hint, icon: Icon } = KIND_LABELS[kind];
           return (
             <Radio.Card key={kind} value={kind} className={classes.kindCard}>

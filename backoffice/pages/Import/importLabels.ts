@@ -1,4 +1,4 @@
-import type { ImportKind } from '@watchlamp/contract/import';
+import type { UploadKind } from '@watchlamp/contract/import';
 import {
   Car,
   ClipboardCheck,
@@ -15,7 +15,7 @@ import {
   type LucideIcon,
 } from 'lucide-react';
 
-export const KIND_LABELS: Record<ImportKind, { label: string; hint: string; icon: LucideIcon }> = {
+export const KIND_LABELS: Record<UploadKind, { label: string; hint: string; icon: LucideIcon }> = {
   persons: { label: 'Persons', hint: 'Names, birth dates', icon: UserRound },
   vehicles: { label: 'Vehicles', hint: 'Plates and VINs', icon: Car },
   properties: { label: 'Property', hint: 'Items and serials', icon: Package },

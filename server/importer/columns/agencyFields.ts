@@ -3,6 +3,11 @@ import { ACTIVE_UNTIL_FIELD, ADDRESS_FIELD, defineField } from './importField';
 const ZONE_ID_HEADERS = ['zone id', 'zone code', 'zone number', 'beat id', 'beat number'];
 const UNIT_ID_HEADERS = ['unit', 'unit number', 'call sign'];
 
+export const ZONE_ID_FIELD = defineField('zoneId', 'Zone ID', 'identifier', ZONE_ID_HEADERS, [
+  'zone',
+  'beat',
+]);
+
 export const HAZARD_FIELDS = [
   defineField('id', 'ID', 'identifier', ['hazard id', 'hazard number', 'record id']),
   ADDRESS_FIELD,
@@ -29,7 +34,7 @@ export const ZONE_FIELDS = [
 
 export const UNIT_FIELDS = [
   defineField('id', 'ID', 'identifier', ['unit id'], UNIT_ID_HEADERS),
-  defineField('zoneId', 'Zone ID', 'identifier', ZONE_ID_HEADERS, ['zone', 'beat']),
+  ZONE_ID_FIELD,
   defineField('inService', 'In service', 'boolean', ['active']),
 ];
 

@@ -32,9 +32,11 @@ export type ValueType =
   | 'endDate'
   | 'instant'
   | 'year'
+  | 'number'
   | 'boolean'
   | 'recordType'
   | 'warningKind'
+  | 'assignmentStatus'
   | 'aliases'
   | 'permissions';
 
@@ -93,6 +95,10 @@ function parseYear(text: string): number | InvalidValue | null {
   return new InvalidValue('is not a four-digit year');
 }
 
+function parseNumber(text: string): number | InvalidValue {
+  return /^[+-]?\d+(?:\.\d+)?$/.test(text) ? Number(text) : new InvalidValue('is not a number');
+}
+
 /** Each choice is a value and its normalized spellings. The first spelling appears in messages. */
 function createChoiceReader(choices: [Value, string[]][]): ValueReader {
   const reason = `is not one of: ${choices.map(([, spellings]) => spellings[0]).join(', ')}`;
@@ -143,6 +149,7 @@ export function createValueReaders(dateReader: DateReader): Record<ValueType, Va
       ZERO_DATE.test(text) ? null : dateReader.readInstant(text),
     ),
     year: createReader(hasTypedValue, parseYear),
+    number: createReader(hasTypedValue, parseNumber),
     boolean: createChoiceReader([
       [true, ['yes', 'y', 'true', 't', '1']],
       [false, ['no', 'n', 'false', 'f', '0']],
@@ -156,6 +163,12 @@ export function createValueReaders(dateReader: DateReader): Record<ValueType, Va
     warningKind: createChoiceReader([
       ['warrant', ['warrant', 'warrants']],
       ['alert', ['alert', 'alerts', 'caution']],
+    ]),
+    assignmentStatus: createChoiceReader([
+      ['dispatched', ['dispatched']],
+      ['enroute', ['enroute']],
+      ['onscene', ['onscene', 'arrived']],
+      ['available', ['available']],
     ]),
     aliases: readAliases,
     permissions: readPermissions,

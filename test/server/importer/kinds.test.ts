@@ -1,4 +1,4 @@
-import { IMPORT_KINDS } from '@watchlamp/contract/import';
+import { UPLOAD_KINDS } from '@watchlamp/contract/import';
 import { expect } from 'vitest';
 import { joinLines, test } from './importTest';
 
@@ -63,7 +63,7 @@ const EXAMPLES = {
   },
 };
 
-test.for(IMPORT_KINDS)('imports %s once, however often it runs', async (kind, { importer }) => {
+test.for(UPLOAD_KINDS)('imports %s once, however often it runs', async (kind, { importer }) => {
   const { content, expected } = EXAMPLES[kind];
   const firstRun = await importer.importFile(kind, content);
   const secondRun = await importer.importFile(kind, content);
