@@ -21,6 +21,8 @@ const BASE_LETTERS: Record<string, string> = {
 /** The form in which stored values and search terms are compared. */
 export function toSearchKey(text: string | null | undefined): string {
   if (!text) return '';
+  // Most values need no more than this, and an import computes millions of keys.
+  if (/^[A-Za-z0-9]+$/.test(text)) return text.slice(0, MAX_SEARCH_KEY_LENGTH).toUpperCase();
   const key = text
     .normalize('NFKD')
     // Lower case first, so that both ẞ and ß become SS.

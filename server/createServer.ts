@@ -70,7 +70,7 @@ export async function createServer(options: ServerOptions): Promise<WatchlampSer
     authenticateSession: await createSessionAuthenticator(database, clock, config.SESSION_SECRET),
   };
 
-  const http = await createFastify(context);
+  const http = createFastify(context);
   const liveBoard = await startLiveBoard(http.server, context);
   http.addHook('preClose', async () => {
     shutdown.abort();

@@ -6,6 +6,7 @@ import {
 import type { User } from '@watchlamp/contract/users';
 import { SignJWT } from 'jose';
 import { sql } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { sendNotification } from '../database/notifications';
 import type { Database, Transaction } from '../database/schema';
 import type { SessionKind } from './tables';
@@ -41,25 +42,35 @@ export async function getSessionStates(
     .selectFrom(['sessions', 'users', 'agency'])
     .whereRef('users.id', '=', 'sessions.userId')
     .where('sessions.id', '=', sql<string>`any(${sessionIds})`)
-    .select([
-      'sessions.id',
-      'kind',
-      'endedAt',
-      'expiresAt',
-      'lastActiveAt',
-      'agency.id as agencyId',
-    ])
-    .select(['userId', 'unitId', 'displayName', 'permissions'])
-    .select(['disabledAt', 'mobileEnabled', 'isAdministrator'])
+    // Every socket's session is read each heartbeat, and one JSON value parses faster than 13 columns.
+    .select(({ ref }) =>
+      jsonBuildObject({
+        id: ref('sessions.id'),
+        kind: ref('kind'),
+        user: jsonBuildObject({
+          id: ref('userId'),
+          agencyId: ref('agency.id'),
+          unitId: ref('unitId'),
+          displayName: ref('displayName'),
+          permissions: ref('permissions'),
+        }),
+        endedAt: ref('endedAt'),
+        expiresAt: ref('expiresAt'),
+        lastActiveAt: ref('lastActiveAt'),
+        disabledAt: ref('disabledAt'),
+        mobileEnabled: ref('mobileEnabled'),
+        isAdministrator: ref('isAdministrator'),
+      }).as('row'),
+    )
     .execute();
 
-  return rows.map((row) => {
-    const { id, kind, userId, agencyId, unitId, displayName, permissions } = row;
+  return rows.map(({ row }) => {
+    const { id, kind, user } = row;
     const hasRole = kind === 'officer' ? row.mobileEnabled : row.isAdministrator;
     return {
       id,
       kind,
-      user: { id: userId, agencyId, unitId, displayName, permissions },
+      user,
       endReason: hasRole && row.disabledAt === null ? findEndReason(row, now) : 'session_ended',
     };
   });

@@ -1,8 +1,8 @@
 import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { createSecureContext, type SecureContextOptions } from 'node:tls';
-import fastifyHelmet from '@fastify/helmet';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import type { Config } from '../config';
 import type { ServerContext } from '../context';
@@ -72,7 +72,26 @@ function registerQueryEncodingCheck(server: FastifyInstance): void {
   });
 }
 
-export async function createFastify(context: ServerContext): Promise<FastifyInstance> {
+/** Builds the middleware once, where @fastify/helmet would build it again for every request. */
+function registerSecurityHeaders(server: FastifyInstance): void {
+  const setSecurityHeaders = helmet({
+    // Under a sub-path of the agency's domain, the default would bind all its other subdomains.
+    strictTransportSecurity: { includeSubDomains: false },
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Every resource is same-origin, and upgrading would break plain http on loopback.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
+  });
+}
+
+export function createFastify(context: ServerContext): FastifyInstance {
   const server: FastifyInstance = fastify({
     https: readTlsOptions(context.config),
     loggerInstance: context.logger as FastifyBaseLogger,
@@ -93,17 +112,6 @@ export async function createFastify(context: ServerContext): Promise<FastifyInst
     const [path] = request.url.split('?');
     sendError(reply, new RequestError(404, 'not_found', `No route for ${request.method} ${path}`));
   });
-  await server.register(fastifyHelmet, {
-    // Under a sub-path of the agency's domain, the default would bind all its other subdomains.
-    strictTransportSecurity: { includeSubDomains: false },
-    contentSecurityPolicy: {
-      directives: {
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        // Every resource is same-origin, and upgrading would break plain http on loopback.
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  registerSecurityHeaders(server);
   return server;
 }

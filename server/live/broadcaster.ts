@@ -18,6 +18,13 @@ function dropConnection(connection: Connection): void {
   connection.request.socket.destroy();
 }
 
+/** A write is most of a broadcast's cost, so the packets of one flush share a system call. */
+function combineFlushedWrites(connection: Connection): void {
+  const { socket } = connection.request;
+  connection.on('flush', () => socket.cork());
+  connection.on('drain', () => socket.uncork());
+}
+
 /** Broadcasts to every socket, and drops those that stop reading. */
 export function createBroadcaster(io: LiveServer): Broadcaster {
   let totalBytes = 0;
@@ -25,6 +32,7 @@ export function createBroadcaster(io: LiveServer): Broadcaster {
   const totalBytesAtDrain = new Map<Connection, number>();
 
   io.engine.on('connection', (connection: Connection) => {
+    combineFlushedWrites(connection);
     totalBytesAtDrain.set(connection, totalBytes);
     // Engine.IO drains its buffer only after the operating system accepted the previous write.
     connection.on('drain', () => totalBytesAtDrain.set(connection, totalBytes));

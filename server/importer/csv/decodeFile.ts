@@ -4,7 +4,7 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { ImportError } from '../importError';
 
-/** Small, because a server node also serves dispatches between the chunks of an import. */
+/** Small, so that the batches being written get their next statement between chunks. */
 const CHUNK_BYTES = 16 * 1024;
 
 /** The detector's name for each supported encoding, and the decoder's. */

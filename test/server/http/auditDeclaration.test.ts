@@ -17,7 +17,7 @@ test.for([
   'a route with audit $audit and writesRow $writesRow replies $status',
   async ({ audit, writesRow, status, rowCount }, { server }) => {
     const context = { ...server.context, logger: createLogger('silent') };
-    const http = await createFastify(context);
+    const http = createFastify(context);
     registerRoute(http, context, {
       method: 'GET',
       path: '/example',
