@@ -76,6 +76,7 @@ export const theme = createTheme({
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
     },
+    Combobox: { defaultProps: { shadow: 'md' } },
     Table: { defaultProps: { verticalSpacing: 'sm' } },
   },
 });

@@ -13,7 +13,7 @@ export function UserTable({ users }: { users: ManagedUser[] }): ReactNode {
       <Table.Thead>
         <Table.Tr>
           <Table.Th>User</Table.Th>
-          <Table.Th miw={88}>Unit</Table.Th>
+          <Table.Th visibleFrom="sm">Unit</Table.Th>
           <Table.Th visibleFrom="sm">Access</Table.Th>
           <Table.Th visibleFrom="sm">Sign-in</Table.Th>
           <Table.Th visibleFrom="lg">Last signed in</Table.Th>
@@ -45,14 +45,21 @@ export function UserTable({ users }: { users: ManagedUser[] }): ReactNode {
                     {user.id}
                   </Text>
                   <Group hiddenFrom="sm" gap={4} mt={6}>
+                    {user.unitId && <UnitLabel unitId={user.unitId} />}
                     <AccessTags user={user} />
                     <SignInTag user={user} />
                   </Group>
                 </Box>
               </Group>
             </Table.Td>
-            <Table.Td>
-              <UnitLabel unitId={user.unitId} />
+            <Table.Td visibleFrom="sm">
+              {user.unitId ? (
+                <UnitLabel unitId={user.unitId} />
+              ) : (
+                <Text size="sm" c="dimmed">
+                  –
+                </Text>
+              )}
             </Table.Td>
             <Table.Td visibleFrom="sm">
               <Group gap={4}>

@@ -15,21 +15,14 @@ import { useUnitIds } from '../../api/units';
 import { Tag } from '../../components/ui/Tag';
 
 /** Flags a unit that dispatch has not sent, because a mistyped one never gets an assignment. */
-export function UnitLabel({ unitId }: Pick<ManagedUser, 'unitId'>): ReactNode {
+export function UnitLabel({ unitId }: { unitId: string }): ReactNode {
   const unitIds = useUnitIds().data;
-  if (unitId === null) {
-    return (
-      <Text size="sm" c="dimmed">
-        –
-      </Text>
-    );
-  }
   return (
     <Group gap={6}>
       <Text size="sm">{unitId}</Text>
       {unitIds?.includes(unitId) === false && (
         <Tag icon={TriangleAlert} color="yellow">
-          Unknown
+          Unknown unit
         </Tag>
       )}
     </Group>
