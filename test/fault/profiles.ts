@@ -1,9 +1,9 @@
 /** A run ends once it has had every kind of fault and has reached both of its minimums. */
 export const SHORT_PROFILE = {
   minFaultCount: 50,
-  minOperationCount: 500,
+  minOperationCount: 1000,
   officerIntervalMs: 2500,
-  dispatcherIntervalMs: 200,
+  dispatcherIntervalMs: 50,
   concurrentClientFaultCount: 8,
   faultIntervalMs: 1000,
   nodeFaultIntervalMs: 500,
@@ -17,10 +17,10 @@ export const LONG_PROFILE: RunProfile = {
   minFaultCount: 1000,
   minOperationCount: 100_000,
   officerIntervalMs: 250,
-  dispatcherIntervalMs: 25,
+  dispatcherIntervalMs: 5,
   concurrentClientFaultCount: 8,
   faultIntervalMs: 1000,
-  nodeFaultIntervalMs: 6000,
+  nodeFaultIntervalMs: 8000,
   longFaultFraction: 0.15,
   timeoutMs: 120 * 60_000,
 };

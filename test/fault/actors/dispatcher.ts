@@ -10,12 +10,13 @@ import type { Link } from './link';
 
 const OPEN_CALL_COUNT = 25;
 const ADDRESS_COUNT = 5000;
-const MAX_QUEUE_LENGTH = 100;
+const MAX_QUEUE_LENGTH = 400;
 
 const MESSAGE_NAMES = expandWeights({
-  assignment: 6,
-  comment: 4,
-  edit: 4,
+  unchangedCall: 40,
+  edit: 34,
+  comment: 14,
+  assignment: 5,
   radioStatus: 2,
   stateReturn: 2,
   callerLocation: 2,
@@ -53,6 +54,7 @@ export function startDispatcher(run: RunContext, cluster: Cluster, link: Link) {
 
   const messageBuilders = {
     assignment: (callId) => assignUnit(callId, random.drawItem(USERS).unitId),
+    unchangedCall: (callId) => ({ calls: [calls.get(callId)!] }),
     edit: (callId) => updateCall(callId, { nature: `Nature ${random.drawInteger(1_000_000)}` }),
     clearing: (callId) =>
       updateCall(callId, { clearedAt: formatNow(), disposition: DISPATCH_DISPOSITION }),

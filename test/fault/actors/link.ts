@@ -4,9 +4,9 @@ import { createLinkClient } from '../../../dev/linkClient';
 import type { Cluster } from '../cluster/cluster';
 import type { RunContext } from '../runContext';
 
-const MAX_MESSAGES_PER_REQUEST = 40;
+const MAX_MESSAGES_PER_REQUEST = 200;
 const RECENT_MESSAGE_COUNT = 300;
-const RETRY_DELAY_MS = 200;
+const REQUEST_INTERVAL_MS = 200;
 const LONG_POLL_SECONDS = 2;
 
 function mergeMessages(messages: LinkChanges[]) {
@@ -35,7 +35,7 @@ export async function startLink(run: RunContext, cluster: Cluster) {
         return await sendRequest();
       } catch (error) {
         if (/returned 4\d\d/.test(String(error))) throw error;
-        await run.sleep(RETRY_DELAY_MS);
+        await run.sleep(REQUEST_INTERVAL_MS);
       }
     }
   }
@@ -52,6 +52,7 @@ export async function startLink(run: RunContext, cluster: Cluster) {
       const messages = queue.slice(0, MAX_MESSAGES_PER_REQUEST);
       await sendMessages(messages);
       queue.splice(0, messages.length);
+      await run.sleep(REQUEST_INTERVAL_MS);
     }
   });
 
@@ -89,7 +90,7 @@ export async function startLink(run: RunContext, cluster: Cluster) {
         actions.push(...reply.actions);
         reply.actions.forEach(onAction);
         cursor = reply.cursor;
-        await run.sleep(RETRY_DELAY_MS);
+        await run.sleep(REQUEST_INTERVAL_MS);
       }
     },
   };

@@ -16,11 +16,11 @@ const READ_DURATION_MS = 15_000;
 const SAME_CALL_FRACTION = 0.8;
 
 const OPERATION_NAMES = expandWeights({
-  openCall: 30,
+  openCall: 25,
+  recentCalls: 20,
   comment: 15,
   callStatus: 15,
-  recentCalls: 5,
-  refreshBoard: 4,
+  refreshBoard: 3,
   retryFailedItems: 4,
   acknowledge: 3,
   unitStatus: 2,

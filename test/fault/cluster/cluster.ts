@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { initializeAgency } from '@watchlamp/server/agency/actions';
 import { openDatabase } from '@watchlamp/server/database/open';
-import type { Transaction } from '@watchlamp/server/database/schema';
+import type { Database, Transaction } from '@watchlamp/server/database/schema';
 import { applyLinkChanges } from '@watchlamp/server/link/applyLinkChanges';
 import { createLinkKey } from '@watchlamp/server/link/keys';
+import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
 import { startTcpProxy } from '../../support/tcpProxy';
 import {
@@ -19,6 +20,12 @@ import { UNITS } from './roster';
 /** At this instant, clocks in TEST_AGENCY's time zone go back from 02:00 to 01:00. */
 export const DAYLIGHT_SAVING_END_MS = Date.parse('2025-11-02T09:00:00Z');
 const START_TIME_MS = DAYLIGHT_SAVING_END_MS - 5 * 60_000;
+
+/** No fault crashes PostgreSQL, so waiting for the disk under the board lock would only cost time. */
+async function disableSynchronousCommit(database: Database, databaseUrl: string) {
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  await sql`alter database ${sql.id(databaseName)} set synchronous_commit = off`.execute(database);
+}
 
 /** Two server processes on one new database and one attachments directory. */
 export async function startCluster(run: RunContext) {
@@ -56,6 +63,7 @@ export async function startCluster(run: RunContext) {
     return { host: '127.0.0.1', port: node.port };
   }
 
+  await disableSynchronousCommit(database, databaseUrl);
   const { key: linkKey } = await createLinkKey(database, 'dispatch', getNow());
   await runTransaction(async (transaction) => {
     await initializeAgency(transaction, TEST_AGENCY);
