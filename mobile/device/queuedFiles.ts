@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { deleteIfExists, writeWholeFile } from './fileSystem';
 
-/** Files that the system never purges. app.json and modules/backup-exclusion keep them out of backups. */
+/** Files that the system never purges. app.json disables Android backups; iOS backups hold only ciphertext. */
 export interface QueuedFiles {
   listFileNames(): Promise<string[]>;
   readFile(name: string): Promise<Uint8Array | null>;

@@ -34,6 +34,8 @@ export function useTextScaling(maxScale: number): {
 export interface Layout {
   /** List and detail stand side by side. */
   isWide: boolean;
+  /** Three buttons with icons do not fit on one line. */
+  isNarrow: boolean;
   /** Few lines fit on screen, because it is small or the text is large. */
   isCompact: boolean;
   /** The system's text size times the app's setting. */
@@ -45,6 +47,7 @@ export function useLayout(): Layout {
   const textScale = fontScale * use(AppearanceContext).textScale;
   return {
     isWide: width >= SIZE.splitBreakpoint,
+    isNarrow: width < SIZE.narrowBreakpoint,
     isCompact: height / textScale < SIZE.compactHeight,
     textScale,
   };

@@ -31,6 +31,7 @@ export const SIZE = {
   formWidth: 440,
   sheetWidth: 560,
   contentWidth: 760,
+  narrowBreakpoint: 360,
   splitBreakpoint: 768,
   /** Below this height, measured in unscaled text, fixed parts of a screen give way to content. */
   compactHeight: 600,

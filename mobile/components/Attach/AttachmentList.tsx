@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isImage, type AttachmentEntry } from '@/models/attachment';
+import { NestedModal } from '../ui/AppModal';
 import { FileCard } from './FileCard';
 import { PhotoViewer } from './PhotoViewer';
 import { useAttachStyles } from './styles';
@@ -39,12 +40,14 @@ export function AttachmentList({
         ))}
       </View>
       {viewedPhoto && (
-        <PhotoViewer
-          photos={photos}
-          photo={viewedPhoto}
-          onSelect={setViewedId}
-          onClose={() => setViewedId(null)}
-        />
+        <NestedModal>
+          <PhotoViewer
+            photos={photos}
+            photo={viewedPhoto}
+            onSelect={setViewedId}
+            onClose={() => setViewedId(null)}
+          />
+        </NestedModal>
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useRuntime } from '@/api/context';
 import type { QueuedAttachment } from '@/models/attachment';
+import { NestedModal } from '../ui/AppModal';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 import { showErrorToast } from '../ui/Toasts';
@@ -22,15 +23,17 @@ export function DeleteUploadButton({ upload }: { upload: QueuedAttachment }): Re
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmSheet
-          title="Delete upload?"
-          message={`${upload.fileName} will not be attached. A photo taken in Watchlamp has no other copy.`}
-          confirmLabel="Delete"
-          confirmIcon={Trash}
-          isDestructive
-          onConfirm={deleteUpload}
-          onClose={() => setIsConfirming(false)}
-        />
+        <NestedModal>
+          <ConfirmSheet
+            title="Delete upload?"
+            message={`${upload.fileName} will not be attached. A photo taken in Watchlamp has no other copy.`}
+            confirmLabel="Delete"
+            confirmIcon={Trash}
+            isDestructive
+            onConfirm={deleteUpload}
+            onClose={() => setIsConfirming(false)}
+          />
+        </NestedModal>
       )}
     </>
   );

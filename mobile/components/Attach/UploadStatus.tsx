@@ -9,6 +9,7 @@ import { useIsLive } from '@/api/connection';
 import { useRuntime } from '@/api/context';
 import type { QueuedAttachment } from '@/models/attachment';
 import type { OutboxFailure } from '@/models/outboxItem';
+import { NestedModal } from '../ui/AppModal';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { layoutStyles } from '../ui/layoutStyles';
@@ -76,7 +77,9 @@ function FailureNotice({
         )}
       </View>
       {isChangingTarget && (
-        <ChangeTargetSheet upload={upload} onClose={() => setIsChangingTarget(false)} />
+        <NestedModal>
+          <ChangeTargetSheet upload={upload} onClose={() => setIsChangingTarget(false)} />
+        </NestedModal>
       )}
     </>
   );

@@ -17,10 +17,14 @@ export function AssignedUnitsCard({ call }: { call: Call }): ReactNode {
   const styles = useCallDetailStyles();
   const { formatTime } = useAgency();
   const { unitId } = useUser();
+  const ownUnitFirst = [
+    ...call.units.filter((unit) => unit.unitId === unitId),
+    ...call.units.filter((unit) => unit.unitId !== unitId),
+  ];
   return (
     <DetailCard title="Assigned units" icon={CarFront}>
       {call.units.length === 0 && <AppText variant="secondary">No unit is assigned yet.</AppText>}
-      {call.units.map((unit) => (
+      {ownUnitFirst.map((unit) => (
         <View
           key={unit.unitId}
           accessible

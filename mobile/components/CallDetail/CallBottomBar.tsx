@@ -1,7 +1,7 @@
 import type { Call } from '@watchlamp/contract/calls';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasPermission } from '@/api/session';
@@ -29,6 +29,11 @@ export function CallBottomBar({ call, onCompose, onCleared }: CallBottomBarProps
   const [openSheet, setOpenSheet] = useState<'attach' | 'clear' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
+  function openAttachSheet(): void {
+    Keyboard.dismiss();
+    setOpenSheet('attach');
+  }
+
   function handleCleared(): void {
     closeSheet();
     onCleared();
@@ -42,9 +47,7 @@ export function CallBottomBar({ call, onCompose, onCleared }: CallBottomBarProps
           call={call}
           onCompose={onCompose}
           leading={
-            canAttach && (
-              <IconButton icon={Paperclip} label="Attach" onPress={() => setOpenSheet('attach')} />
-            )
+            canAttach && <IconButton icon={Paperclip} label="Attach" onPress={openAttachSheet} />
           }
         />
       </View>

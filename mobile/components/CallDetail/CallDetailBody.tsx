@@ -14,6 +14,7 @@ import { CallBottomBar } from './CallBottomBar';
 import { CallOverview } from './CallOverview';
 import { DetailPlaceholder } from './DetailPlaceholder';
 import { KeyFacts } from './KeyFacts';
+import { useCallDetailStyles } from './styles';
 
 interface CallDetailBodyProps {
   call: Call;
@@ -25,6 +26,7 @@ interface CallDetailBodyProps {
 
 /** Comments have their own tab, so that following them never scrolls the safety brief away. */
 export function CallDetailBody({ call, detail, error, onCleared }: CallDetailBodyProps): ReactNode {
+  const styles = useCallDetailStyles();
   const [tab, setTab] = useState<'details' | 'comments'>('details');
   const unreadCount = useUnreadCommentCount(call);
   const { isCompact } = useLayout();
@@ -35,7 +37,11 @@ export function CallDetailBody({ call, detail, error, onCleared }: CallDetailBod
   return (
     <>
       <OverlapCard>
-        {!isCompact && !isKeyboardVisible && <KeyFacts call={call} />}
+        {!isCompact && !isKeyboardVisible && (
+          <View style={styles.pinnedKeyFacts}>
+            <KeyFacts call={call} />
+          </View>
+        )}
         <SegmentedTabs
           label="Call"
           value={tab}

@@ -8,6 +8,7 @@ import { BoardPlaceholder } from '../Calls/BoardPlaceholder';
 import { layoutStyles } from '../ui/layoutStyles';
 import { LiveHeader } from '../ui/LiveHeader';
 import { CallDetailBody } from './CallDetailBody';
+import { useCallDetailStyles } from './styles';
 
 interface CallDetailViewProps {
   callId: string;
@@ -17,6 +18,7 @@ interface CallDetailViewProps {
 }
 
 export function CallDetailView({ callId, onBack, onCleared }: CallDetailViewProps): ReactNode {
+  const styles = useCallDetailStyles();
   const { getZoneName } = useAgency();
   const { acknowledgeCall } = useRuntime().assignmentAlerts;
   const { data, error } = useCallDetail(callId);
@@ -29,7 +31,11 @@ export function CallDetailView({ callId, onBack, onCleared }: CallDetailViewProp
   useEffect(() => acknowledgeCall(callId), [acknowledgeCall, callId]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" testID="call-detail" style={layoutStyles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      testID="call-detail"
+      style={[layoutStyles.fill, call && styles.bottomAnchored]}
+    >
       <LiveHeader
         title={call?.nature ?? 'Call'}
         subtitle={call ? `${call.number} · ${getZoneName(call.zoneId)}` : ''}

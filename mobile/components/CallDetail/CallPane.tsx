@@ -1,8 +1,8 @@
 import Siren from 'lucide-react-native/icons/siren';
 import { useState, type ReactNode } from 'react';
-import { useLayout } from '@/styles/appearance';
 import { openCall } from '../ui/navigation';
 import { EmptyPane } from '../ui/SplitView';
+import { useIsSplit, useSplitCollapse } from '../ui/useSplitLayout';
 import { CallDetailView } from './CallDetailView';
 
 interface CallSelection {
@@ -13,11 +13,16 @@ interface CallSelection {
 }
 
 export function useCallSelection(): CallSelection {
-  const { isWide } = useLayout();
+  const isSplit = useIsSplit();
   const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+  useSplitCollapse(() => {
+    if (selectedCallId !== null) openCall(selectedCallId);
+    setSelectedCallId(null);
+  });
+
   return {
-    selectedCallId: isWide ? selectedCallId : null,
-    selectCall: isWide ? setSelectedCallId : openCall,
+    selectedCallId: isSplit ? selectedCallId : null,
+    selectCall: isSplit ? setSelectedCallId : openCall,
     clearSelection: () => setSelectedCallId(null),
   };
 }

@@ -22,7 +22,7 @@ export function KeyFacts({ call }: { call: Call }): ReactNode {
     ? `Cleared · ${getDispositionLabel(call.disposition)}`
     : 'Cleared';
   return (
-    <View style={styles.keyFacts}>
+    <View style={layoutStyles.tightStack}>
       <View style={[layoutStyles.row, styles.linkRow]}>
         <AppText variant="heading" selectable style={layoutStyles.fill}>
           {formatAddress(call)}

@@ -2,7 +2,9 @@ import { createStylesHook } from '@/styles/appearance';
 import { RADIUS, SIZE, SPACING } from '@/styles/theme';
 
 export const useCallDetailStyles = createStylesHook(({ colors }) => ({
-  keyFacts: { paddingLeft: SPACING.sm, paddingBottom: SPACING.xxs },
+  // Where the keyboard leaves too little height, the header overflows and the composer stays visible.
+  bottomAnchored: { justifyContent: 'flex-end' },
+  pinnedKeyFacts: { paddingLeft: SPACING.sm, paddingBottom: SPACING.xxs },
   dividedRow: {
     gap: SPACING.xs,
     paddingTop: SPACING.md,

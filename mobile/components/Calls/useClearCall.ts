@@ -1,8 +1,9 @@
 import type { Call } from '@watchlamp/contract/calls';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useCallAction, type CallAction } from '@/api/calls';
 import { useUser } from '@/api/session';
 import { getErrorCode } from '@/models/apiError';
+import { RequestedReleasesContext } from '../Session/ReleaseNotifier';
 import { showToast } from '../ui/Toasts';
 
 interface ClearCallState {
@@ -17,6 +18,7 @@ interface ClearCallState {
 export function useClearCall(call: Call, onDone: () => void): ClearCallState {
   const { unitId } = useUser();
   const { mutateAsync, isPending, variables, error } = useCallAction();
+  const requestedReleases = use(RequestedReleasesContext);
   const currentUnitIds = call.units.map((unit) => unit.unitId);
   // The sheet holds still while the officer chooses. If a unit joins meanwhile, the server refuses
   // the close, and only then does the sheet show the new list.
@@ -25,13 +27,14 @@ export function useClearCall(call: Call, onDone: () => void): ClearCallState {
 
   function runAction(action: CallAction, successTitle: string): void {
     setHeldUnitIds(seenUnitIds);
+    requestedReleases?.add(call.id);
     mutateAsync(action).then(
       () => {
         onDone();
         showToast('success', successTitle, `${call.number} · ${call.nature}`);
       },
       // The sheet shows `error`.
-      () => undefined,
+      () => requestedReleases?.delete(call.id),
     );
   }
 

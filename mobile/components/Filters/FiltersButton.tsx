@@ -25,7 +25,7 @@ export function FiltersButton(): ReactNode {
       label={count > 0 ? `Filters, ${count} on` : 'Filters'}
       count={count}
       variant="header"
-      onPress={() => router.push('/filters')}
+      onPress={() => router.navigate('/filters')}
     />
   );
 }

@@ -2,7 +2,6 @@ import { useAgency } from '@/api/agency';
 import { usePrefs } from '@/api/prefs';
 import { useUnits } from '@/api/units';
 import { isZoneInFilters } from '@/models/filters';
-import { sortByNaturalId } from '@/models/unit';
 
 export type FilterField = 'zoneIds' | 'unitIds';
 
@@ -20,7 +19,7 @@ export function useFilterOptions(field: FilterField, searchText: string): Filter
   const options: FilterOption[] =
     field === 'zoneIds'
       ? zones.map(({ id, name }) => ({ id, label: name }))
-      : sortByNaturalId(units)
+      : units
           .filter((unit) => isZoneInFilters(unit.zoneId, prefs) || prefs.unitIds.includes(unit.id))
           .map(({ id, zoneId }) => ({ id, label: id, detail: getZoneName(zoneId) }));
   // A chosen zone or unit that the agency has removed still filters, so it must stay removable.

@@ -2,6 +2,7 @@ import type { RecordReference } from '@watchlamp/contract/records';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactNode } from 'react';
 import { RecordView } from '../Records/RecordView';
+import { useHardwareBack } from '../ui/navigation';
 import { EmptyPane } from '../ui/SplitView';
 
 interface RecordPaneProps {
@@ -12,6 +13,10 @@ interface RecordPaneProps {
 
 export function RecordPane({ history, onChangeHistory }: RecordPaneProps): ReactNode {
   const reference = history.at(-1);
+  const showPreviousRecord =
+    history.length > 1 ? () => onChangeHistory(history.slice(0, -1)) : undefined;
+  useHardwareBack(showPreviousRecord);
+
   if (!reference) {
     return (
       <EmptyPane
@@ -26,7 +31,7 @@ export function RecordPane({ history, onChangeHistory }: RecordPaneProps): React
       key={`${reference.type} ${reference.id}`}
       reference={reference}
       onOpenRecord={(nextReference) => onChangeHistory([...history, nextReference])}
-      onBack={history.length > 1 ? () => onChangeHistory(history.slice(0, -1)) : undefined}
+      onBack={showPreviousRecord}
     />
   );
 }

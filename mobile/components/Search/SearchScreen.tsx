@@ -6,12 +6,12 @@ import { Keyboard } from 'react-native';
 import { useAgency } from '@/api/agency';
 import { useSearch } from '@/api/search';
 import { describeResultCount } from '@/models/search';
-import { useLayout } from '@/styles/appearance';
 import { IconButton } from '../ui/IconButton';
 import { LiveHeader } from '../ui/LiveHeader';
 import { openRecord } from '../ui/navigation';
 import { OverlappingContent } from '../ui/OverlappingContent';
 import { SplitView } from '../ui/SplitView';
+import { useIsSplit, useSplitCollapse } from '../ui/useSplitLayout';
 import { RecentSearches } from './RecentSearches';
 import { RecordPane } from './RecordPane';
 import { ScanSheet } from './ScanSheet';
@@ -22,7 +22,7 @@ import { TypeSelector } from './TypeSelector';
 import { useSearchScreen } from './useSearchScreen';
 
 export function SearchScreen(): ReactNode {
-  const { isWide } = useLayout();
+  const isSplit = useIsSplit();
   const { formatTime } = useAgency();
   const [recordHistory, setRecordHistory] = useState<RecordReference[]>([]);
   const [isScanning, setIsScanning] = useState(false);
@@ -32,8 +32,13 @@ export function SearchScreen(): ReactNode {
     ? `${describeResultCount(search.data)} · as of ${formatTime(search.data.fetchedAtMs)}`
     : 'Your agency’s records';
 
+  useSplitCollapse(() => {
+    for (const { type, id } of recordHistory) openRecord(type, id);
+    setRecordHistory([]);
+  });
+
   function openResult({ type, id }: RecordReference): void {
-    if (isWide) setRecordHistory([{ type, id }]);
+    if (isSplit) setRecordHistory([{ type, id }]);
     else openRecord(type, id);
   }
 
@@ -67,7 +72,7 @@ export function SearchScreen(): ReactNode {
         <SearchResults
           key={JSON.stringify(screen.submittedQuery)}
           search={search}
-          selectedId={isWide ? recordHistory[0]?.id : undefined}
+          selectedId={isSplit ? recordHistory[0]?.id : undefined}
           onOpenRecord={openResult}
         >
           <TypeSelector type={screen.submittedQuery.type} onSelect={screen.selectType} />

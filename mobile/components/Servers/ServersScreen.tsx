@@ -22,7 +22,7 @@ import { ServerProblemNotice } from './ServerProblemNotice';
 import { useServerSelection } from './useServerSelection';
 
 function openServerForm(id?: string): void {
-  router.push({ pathname: '/server-form', params: id ? { id } : {} });
+  router.navigate({ pathname: '/server-form', params: id ? { id } : {} });
 }
 
 export function ServersScreen(): ReactNode {

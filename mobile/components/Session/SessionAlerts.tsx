@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/api/context';
 import { SPACING } from '@/styles/theme';
+import { TAP_GUARD_MS } from '../ui/TapGuard';
 import { AssignmentAlert } from './AssignmentAlert';
 import { ExpiryWarning } from './ExpiryWarning';
 import { useSessionStyles } from './styles';
@@ -17,9 +18,24 @@ export function SessionAlerts(): ReactNode {
   const limit = useStore(sessionStore, (state) =>
     state.isWarningDismissed ? null : state.approachingLimit,
   );
+  const hasAlert = call !== undefined || limit !== null;
+  const [coveredHeight, setCoveredHeight] = useState(0);
+
+  useEffect(() => {
+    if (hasAlert || coveredHeight === 0) return;
+    const timer = setTimeout(() => setCoveredHeight(0), TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [hasAlert, coveredHeight]);
+
+  // A tap that was aimed at the alert must not press what the alert covered.
+  if (!hasAlert)
+    return <View key="blocker" style={[styles.alertBlocker, { height: coveredHeight }]} />;
 
   return (
-    <View style={[styles.alertArea, { paddingTop: insets.top + SPACING.sm }]}>
+    <View
+      onLayout={({ nativeEvent }) => setCoveredHeight(nativeEvent.layout.height)}
+      style={[styles.alertArea, { paddingTop: insets.top + SPACING.sm }]}
+    >
       {call && <AssignmentAlert key={call.id} call={call} laterCount={laterCalls.length} />}
       {limit && <ExpiryWarning limit={limit} />}
     </View>

@@ -10,6 +10,7 @@ import { useStackOptions } from '../ui/navigation';
 import { OverlayProvider } from '../ui/Overlays';
 import { renderScreenBoundary } from '../ui/ScreenBoundary';
 import { showErrorToast } from '../ui/Toasts';
+import { ReleaseNotifier } from './ReleaseNotifier';
 import { SessionAlerts } from './SessionAlerts';
 
 /** Applies only while signed in, so that an unattended device still locks after its session ends. */
@@ -48,7 +49,9 @@ export function SessionLayout(): ReactNode {
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
-        <SessionNavigator />
+        <ReleaseNotifier>
+          <SessionNavigator />
+        </ReleaseNotifier>
       </QueryClientProvider>
     </RuntimeContext>
   );

@@ -31,6 +31,7 @@ export const useSessionStyles = createStylesHook(({ colors, tones, shadows }) =>
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  alertBlocker: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-only' },
   alertCard: {
     width: '100%',
     maxWidth: SIZE.sheetWidth,

@@ -6,7 +6,6 @@ import { useAgency } from '@/api/agency';
 import { useUnsentCount } from '@/api/outbox';
 import { useCurrentServer } from '@/api/servers';
 import { formatCount } from '@/models/plural';
-import { useLayout } from '@/styles/appearance';
 import { AccountSecurity } from '../Account/AccountSecurity';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -16,6 +15,7 @@ import { layoutStyles } from '../ui/layoutStyles';
 import { LiveHeader } from '../ui/LiveHeader';
 import { ScrollingContent } from '../ui/ScrollingContent';
 import { SplitView } from '../ui/SplitView';
+import { useIsSplit } from '../ui/useSplitLayout';
 import { PreferenceCards } from './PreferenceCards';
 import { SignOutSheet } from './SignOutSheet';
 import { UnsentItemsCard } from './UnsentItemsCard';
@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactNode {
   const { name: agencyName } = useAgency();
   const server = useCurrentServer();
   const unsentCount = useUnsentCount();
-  const { isWide } = useLayout();
+  const isSplit = useIsSplit();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   const outboxPane = (
@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactNode {
       <LiveHeader title="Settings" subtitle={agencyName} hasOverlap />
       <UserCard />
       <ScrollingContent>
-        {!isWide && <UnsentItemsCard />}
+        {!isSplit && <UnsentItemsCard />}
         <PreferenceCards />
         <AccountSecurity />
         {server && (

@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
+import { useUploadDrafts } from '@/api/attachments';
 import { useApplication } from '@/api/context';
 import { useUnsentCount } from '@/api/outbox';
 import { formatCount } from '@/models/plural';
@@ -10,6 +11,10 @@ import { Notice } from '../ui/Notice';
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { sessions } = useApplication();
   const unsentCount = useUnsentCount();
+  const hasDraftFiles = useUploadDrafts().some(({ files }) => files.length > 0);
+  const deliveryMessage = hasDraftFiles
+    ? 'Queued items go out the next time you sign in. Files in a draft wait until you upload them.'
+    : 'Unsent items go out the next time you sign in.';
   return (
     <ConfirmSheet
       title="Sign out?"
@@ -24,7 +29,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
           tone="amber"
           icon={CloudUpload}
           title={`${formatCount(unsentCount, 'unsent item')} waiting`}
-          message="Unsent items go out the next time you sign in. Signing in as a different user discards them."
+          message={`${deliveryMessage} Signing in as a different user discards them.`}
         />
       )}
     </ConfirmSheet>

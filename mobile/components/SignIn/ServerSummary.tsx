@@ -31,7 +31,7 @@ export function ServerSummary({ server }: { server: SavedServer }): ReactNode {
           label="Change"
           accessibilityLabel="Change server"
           variant="link"
-          onPress={() => router.push('/servers')}
+          onPress={() => router.navigate('/servers')}
         />
       </View>
       {endReason && (

@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { useHardwareBack } from '../ui/navigation';
 import { SignInFrame } from './SignInFrame';
 
 interface StepFrameProps {
@@ -12,13 +13,8 @@ interface StepFrameProps {
 
 export function StepFrame({ title, onBack, children }: StepFrameProps): ReactNode {
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack?.();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  // A step without `onBack` ignores the button, which would otherwise close the app.
+  useHardwareBack(() => onBack?.());
 
   // The key resets the scroll position for each step.
   return (

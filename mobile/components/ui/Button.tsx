@@ -49,8 +49,8 @@ export function Button(props: ButtonProps): ReactNode {
     isDense,
   } = props;
   const tone = getButtonTone(useTheme(), variant);
-  const { textScale } = useLayout();
-  const hasRoomForIcon = !isDense || textScale <= 1;
+  const { isNarrow, textScale } = useLayout();
+  const hasRoomForIcon = !isDense || (textScale <= 1 && !isNarrow);
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -13,6 +14,7 @@ import { MAX_TEXT_SCALE, RADIUS, SIZE, SPACING } from '@/styles/theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const PROBLEM_ICONS: Record<ConnectionState['status'], LucideIcon> = {
   connecting: RefreshCw,
@@ -34,6 +36,7 @@ export function LiveHeader({ subtitle, isSnapshot, ...headerProps }: LiveHeaderP
   const status = useStore(connectionStore, (state) => state.status);
   const problem = useConnectionProblem();
   const ProblemIcon = PROBLEM_ICONS[status];
+  useIosAnnouncement(useIsFocused() ? problem : null);
 
   return (
     <ScreenHeader {...headerProps} isStale={problem !== null}>

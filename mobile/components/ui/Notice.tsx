@@ -8,6 +8,7 @@ import { useTheme } from '@/styles/appearance';
 import { RADIUS, SIZE, SPACING } from '@/styles/theme';
 import { AppText } from './AppText';
 import { layoutStyles } from './layoutStyles';
+import { useIosAnnouncement } from './useIosAnnouncement';
 
 const DEFAULT_ICONS = { neutral: Info, green: Info, amber: TriangleAlert, red: CircleAlert };
 
@@ -23,6 +24,7 @@ interface NoticeProps {
 export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactNode {
   const { background, border, foreground } = useTheme().tones[tone];
   const Icon = icon ?? DEFAULT_ICONS[tone];
+  useIosAnnouncement(tone === 'red' ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.notice, { backgroundColor: background, borderColor: border }]}>
       <View

@@ -1,8 +1,8 @@
 import {
   createContext,
   use,
-  useEffect,
   useId,
+  useLayoutEffect,
   useState,
   type Dispatch,
   type ReactNode,
@@ -11,14 +11,14 @@ import {
 import { ToastHost } from './Toasts';
 
 interface OverlayState {
-  overlay: ReactNode;
+  topLayer: ReactNode;
   /** The open modals, the topmost last. */
   modalIds: string[];
   setModalIds: Dispatch<SetStateAction<string[]>>;
 }
 
 const OverlayContext = createContext<OverlayState>({
-  overlay: null,
+  topLayer: null,
   modalIds: [],
   setModalIds: () => undefined,
 });
@@ -32,29 +32,30 @@ export function OverlayProvider({
   children: ReactNode;
 }): ReactNode {
   const [modalIds, setModalIds] = useState<string[]>([]);
-  return (
-    <OverlayContext value={{ overlay, modalIds, setModalIds }}>
-      {children}
-      {modalIds.length === 0 && overlay}
+  // Only one ToastHost is mounted at a time. With two, the library can pick the one behind the modal.
+  const topLayer = (
+    <>
+      {overlay}
       <ToastHost />
+    </>
+  );
+  return (
+    <OverlayContext value={{ topLayer, modalIds, setModalIds }}>
+      {children}
+      {modalIds.length === 0 && topLayer}
     </OverlayContext>
   );
 }
 
 export function ModalOverlays(): ReactNode {
-  const { overlay, modalIds, setModalIds } = use(OverlayContext);
+  const { topLayer, modalIds, setModalIds } = use(OverlayContext);
   const id = useId();
-  useEffect(() => {
+  useLayoutEffect(() => {
     setModalIds((ids) => [...ids, id]);
     return () => setModalIds((ids) => ids.filter((other) => other !== id));
   }, [id, setModalIds]);
 
-  return (
-    <>
-      {modalIds.at(-1) === id && overlay}
-      <ToastHost />
-    </>
-  );
+  return modalIds.at(-1) === id && topLayer;
 }
 
 export function useIsModalOpen(): boolean {

@@ -1,16 +1,18 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStylesHook } from '@/styles/appearance';
+import { createStylesHook, useLayout } from '@/styles/appearance';
 import { MAX_TEXT_SCALE, RADIUS, SIZE, SPACING } from '@/styles/theme';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
+import { SheetScrollView } from './SheetScrollView';
+import { TapGuard } from './TapGuard';
 
 /** The sheet slides in over this distance, and a longer downward drag closes it. */
 const SLIDE_DISTANCE = 96;
@@ -27,6 +29,8 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0)), [offset]);
@@ -44,19 +48,23 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
     <AppModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, so the padding for it goes behind the keyboard.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
+        {/* The second tap of a double tap on the opening button lands on the backdrop or the footer. */}
+        <TapGuard signature={title} style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={layoutStyles.fill} />
+        </TapGuard>
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }, offsetStyle]}
         >
           <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.header}>
+            <View
+              collapsable={false}
+              style={[styles.header, isCompact && isKeyboardVisible && styles.collapsedHeader]}
+            >
               <View style={styles.handle} />
               <View style={layoutStyles.row}>
                 <AppText
@@ -71,16 +79,13 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            // A sheet that moves on to another step starts that step at the top.
-            key={title}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {/* The key starts each step of a sheet at the top. */}
+          <SheetScrollView key={title}>{children}</SheetScrollView>
+          {footer ? (
+            <TapGuard signature={title} style={styles.footer}>
+              {footer}
+            </TapGuard>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </AppModal>
@@ -99,6 +104,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { paddingTop: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  // Leaves only the handle, so that the focused field fits above the keyboard in landscape.
+  collapsedHeader: { height: SPACING.md, overflow: 'hidden' },
   handle: {
     width: SIZE.roundButton,
     height: SPACING.xs,
@@ -106,6 +113,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.border,
   },
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs, gap: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, gap: SPACING.sm },
 }));

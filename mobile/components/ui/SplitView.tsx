@@ -2,10 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { createStylesHook, useLayout } from '@/styles/appearance';
+import { createStylesHook } from '@/styles/appearance';
 import { SIZE, SPACING } from '@/styles/theme';
 import { EmptyState } from './EmptyState';
 import { layoutStyles } from './layoutStyles';
+import { useIsSplit } from './useSplitLayout';
 
 interface SplitViewProps {
   /** Shown beside the list on a wide screen. On a narrow one the caller pushes a route instead. */
@@ -15,12 +16,12 @@ interface SplitViewProps {
 }
 
 export function SplitView({ detail, children }: SplitViewProps): ReactNode {
-  const { isWide } = useLayout();
+  const isSplit = useIsSplit();
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      <View style={isWide ? styles.listPane : layoutStyles.fill}>{children}</View>
-      {isWide && (
+      <View style={isSplit ? styles.listPane : layoutStyles.fill}>{children}</View>
+      {isSplit && (
         <View style={layoutStyles.fill}>
           <BottomTabBarHeightContext value={undefined}>{detail}</BottomTabBarHeightContext>
         </View>
@@ -43,7 +44,13 @@ export function EmptyPane(props: ComponentProps<typeof EmptyState>): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors, headerGradient }) => ({
-  container: { flex: 1, flexDirection: 'row', gap: SPACING.sm, backgroundColor: colors.background },
+  container: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
   listPane: { width: SIZE.listPane },
   emptyPane: { flex: 1, justifyContent: 'center' },
   statusBar: { backgroundColor: headerGradient[0] },

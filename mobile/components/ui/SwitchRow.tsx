@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '@/styles/appearance';
 import { SIZE, SPACING } from '@/styles/theme';
 import { AppText } from './AppText';
@@ -26,15 +26,17 @@ export function ThemedSwitch({ label, value, onChange }: SwitchProps): ReactNode
   );
 }
 
-export function SwitchRow({ hint, ...switchProps }: SwitchProps & { hint: string }): ReactNode {
+/** The whole row is the touch target. Screen readers and keyboards use the switch itself. */
+export function SwitchRow({ hint, ...switchProps }: SwitchProps & { hint?: string }): ReactNode {
+  const { label, value, onChange } = switchProps;
   return (
-    <View style={styles.row}>
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)} style={styles.row}>
       <View style={layoutStyles.fill}>
-        <AppText variant="strong">{switchProps.label}</AppText>
-        <AppText variant="secondary">{hint}</AppText>
+        <AppText variant="strong">{label}</AppText>
+        {hint ? <AppText variant="secondary">{hint}</AppText> : null}
       </View>
       <ThemedSwitch {...switchProps} />
-    </View>
+    </Pressable>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { createContext, use, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTouchRecorder } from '@/api/session';
 import { createStylesHook, useTextScaling, useTheme } from '@/styles/appearance';
@@ -6,6 +6,9 @@ import { MAX_TEXT_SCALE, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/styles/them
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { layoutStyles } from './layoutStyles';
+
+/** Receives the focused field with its label and message, and null on blur. */
+export const SetFocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -24,10 +27,12 @@ export function TextField(props: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { appScale, maxFontSizeMultiplier } = useTextScaling(MAX_TEXT_SCALE.control);
   const recordTouch = useTouchRecorder();
+  const setFocusedField = use(SetFocusedFieldContext);
+  const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={layoutStyles.tightStack}>
+    <View ref={fieldRef} style={layoutStyles.tightStack}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="control">
           {label}
@@ -41,6 +46,8 @@ export function TextField(props: TextFieldProps): ReactNode {
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
+          // In landscape, Android's full-screen editor would cover assignment alerts.
+          disableFullscreenUI
           maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={[styles.input, { fontSize: TYPOGRAPHY.input.fontSize * appScale }, style]}
           {...inputProps}
@@ -51,10 +58,12 @@ export function TextField(props: TextFieldProps): ReactNode {
           }}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(fieldRef.current);
             inputProps.onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             inputProps.onBlur?.(event);
           }}
         />

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { getErrorMessage } from '@/models/apiError';
@@ -42,23 +42,27 @@ interface ToastCardProps {
   isVisible: boolean;
   text1?: string;
   text2?: string;
+  hide: () => void;
 }
 
-function ToastCard({ kind, isVisible, text1, text2 }: ToastCardProps): ReactNode {
+function ToastCard({ kind, isVisible, text1, text2, hide }: ToastCardProps): ReactNode {
   const { tones } = useTheme();
   const { icon: Icon, tone } = TOAST_KINDS[kind];
   // The library parks a hidden toast off screen, where a screen reader would still find it.
   if (!isVisible) return null;
   return (
-    <Frost role="status" style={styles.toast}>
-      <View>
-        <Icon size={SIZE.icon} color={tones[tone].foreground} />
-      </View>
-      <View style={layoutStyles.shrink}>
-        <AppText variant="strong">{text1}</AppText>
-        {text2 ? <AppText variant="secondary">{text2}</AppText> : null}
-      </View>
-    </Frost>
+    // A toast covers the header's buttons, so a tap dismisses it.
+    <Pressable role="status" onPress={() => hide()} style={styles.target}>
+      <Frost style={styles.toast}>
+        <View>
+          <Icon size={SIZE.icon} color={tones[tone].foreground} />
+        </View>
+        <View style={layoutStyles.shrink}>
+          <AppText variant="strong">{text1}</AppText>
+          {text2 ? <AppText variant="secondary">{text2}</AppText> : null}
+        </View>
+      </Frost>
+    </Pressable>
   );
 }
 
@@ -74,9 +78,8 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  target: { maxWidth: SIZE.formWidth, marginHorizontal: SPACING.lg },
   toast: {
-    maxWidth: SIZE.formWidth,
-    marginHorizontal: SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

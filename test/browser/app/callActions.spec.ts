@@ -117,3 +117,14 @@ test('a cleared call keeps its times and comments under My recent calls', async 
 
   await expect(app.getText('Owner will sign a statement')).toBeVisible();
 });
+
+test('Assigned units lists the user’s unit first', async ({ app, page, server }) => {
+  await signInOnCall(app, server, ['E1']);
+  await server.link.sendChanges({
+    assignments: [buildAssignment('c1', 'E1', { at: new Date(Date.now() - 60_000).toISOString() })],
+  });
+
+  await app.openCall('c1');
+
+  await expect(page.getByTestId(/^assignment-/)).toHaveText([/U12 \(you\)/, /E1/]);
+});

@@ -78,3 +78,11 @@ for (const viewport of [
     expect(detail.x).toBeGreaterThan(card.x + card.width);
   });
 }
+
+test('a tap on a switch’s label toggles it', async ({ app, page }) => {
+  await app.getButton('Filters').click();
+
+  await app.getText('Show only my calls').tap();
+
+  await expect(page.getByRole('switch', { name: 'Show only my calls' })).toBeChecked();
+});

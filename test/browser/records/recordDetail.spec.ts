@@ -101,3 +101,20 @@ test('a record opened offline loads when the connection returns', async ({
 
   await expect(search.recordTitle).toHaveText('Reyes, Daniel');
 });
+
+test('rotating to portrait keeps the open record and its history', async ({
+  app,
+  page,
+  search,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await search.submitSearch('Person', { 'Last name': 'Lefty' });
+  await search.results.click();
+  await app.getButton(/^Suspect in incident 24-00123/).click();
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(page).toHaveURL(/records\/incident/);
+  await app.getButton('Back').click();
+
+  await expect(search.recordTitle).toHaveText('Reyes, Daniel');
+});
