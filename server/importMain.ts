@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { constants, getPriority, setPriority } from 'node:os';
 import { createSystemClock } from './clock';
 import { connectDatabase } from './database/connect';
 import { executeRun } from './importer/uploads/executeRun';
@@ -8,6 +9,9 @@ import { createLogger } from './operations/logger';
 // The server forks this entry point for each back-office import. `disconnect` means that it died.
 const shutdown = new AbortController();
 for (const event of ['SIGTERM', 'SIGINT', 'disconnect']) process.on(event, () => shutdown.abort());
+
+// Live traffic goes first. A higher value is a lower priority, and only root may decrease it.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 const [{ config, run }] = (await once(process, 'message')) as [RunMessage];
 const logger = createLogger(config.LOG_LEVEL);

@@ -27,11 +27,12 @@ export function createRecordRoutes({ database }: ServerContext): Route[] {
       audit: 'record.search',
       query: searchQuerySchema,
       reply: searchReplySchema,
-      async handle({ query, now, writeAudit }) {
-        const reply = await queueSearch(() => searchRecords(database, query, now));
-        await writeAudit(database, describeSearch(query, reply));
-        return reply;
-      },
+      handle: ({ query, now, writeAudit }) =>
+        queueSearch(async () => {
+          const reply = await searchRecords(database, query, now);
+          await writeAudit(database, describeSearch(query, reply));
+          return reply;
+        }),
     }),
     defineRoute({
       method: 'GET',
