@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/chromium';
 
@@ -5,6 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
+  // Each worker's server holds database connections, of which PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Timeouts only catch a hang. No test asserts on speed.

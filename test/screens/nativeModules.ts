@@ -76,3 +76,5 @@ jest.mock('expo-linking', () => ({
   createURL: (path: string) => `watchlamp://${path}`,
   addEventListener: () => ({ remove: jest.fn() }),
 }));
+
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

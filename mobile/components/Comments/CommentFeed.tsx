@@ -8,12 +8,10 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useQueuedComments } from '@/api/outbox';
 import { usePrefs } from '@/api/prefs';
 import { buildCommentFeed } from '@/models/comment';
-import { MAX_TEXT_SCALE } from '@/styles/theme';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { layoutStyles } from '../ui/layoutStyles';
-import { ThemedSwitch } from '../ui/SwitchRow';
+import { SwitchRow } from '../ui/SwitchRow';
 import { FeedEntryView } from './FeedEntryView';
 import { useCommentsStyles } from './styles';
 import { useFeedScroll } from './useFeedScroll';
@@ -37,16 +35,8 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
   return (
     <View style={[layoutStyles.contentColumn, styles.feedArea]}>
       <View style={styles.feed} onLayout={handleLayout}>
-        <View style={[layoutStyles.row, styles.toolbar]}>
-          <AppText
-            aria-hidden
-            variant="control"
-            maxScale={MAX_TEXT_SCALE.control}
-            style={layoutStyles.fill}
-          >
-            Auto-scroll
-          </AppText>
-          <ThemedSwitch
+        <View style={styles.toolbar}>
+          <SwitchRow
             label="Auto-scroll"
             value={autoScroll}
             onChange={(isOn) => changePrefs({ autoScroll: isOn })}

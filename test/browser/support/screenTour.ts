@@ -79,7 +79,7 @@ export async function tourScreens({ app, network, textSize, visitScreen }: TourO
     await app.openTab('Search');
     await showScreen('search', /^Search$/);
     await clickButton('Scan license or VIN');
-    await showScreen('scan', /barcode/i);
+    await showScreen('scan', 'No picture is kept');
     await clickButton('Close');
     await app.openTab('Person');
     await app.getField('Last name').fill('Voss');
