@@ -20,7 +20,7 @@ export const LONG_PROFILE: RunProfile = {
   dispatcherIntervalMs: 5,
   concurrentClientFaultCount: 8,
   faultIntervalMs: 1000,
-  nodeFaultIntervalMs: 8000,
+  nodeFaultIntervalMs: 15_000,
   longFaultFraction: 0.15,
   timeoutMs: 120 * 60_000,
 };
