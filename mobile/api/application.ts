@@ -23,7 +23,14 @@ export async function loadApplication(
   const cipher = await loadCipher(services);
   const deviceStorage = createEncryptedStorage(services.storage, cipher);
   const sessionStorage = createSessionStorage(deviceStorage, services.keychain);
-  const scope = { services, transport, cipher, deviceStorage, sessionStorage };
+  const scope = {
+    services,
+    transport,
+    cipher,
+    deviceStorage,
+    sessionStorage,
+    activePickIds: new Set<string>(),
+  };
 
   const serversStore = await loadServersStore(deviceStorage);
   const displayStore = await loadDisplaySettings(deviceStorage);

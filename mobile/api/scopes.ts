@@ -16,6 +16,8 @@ export interface AppScope {
   cipher: Cipher;
   deviceStorage: EncryptedStorage;
   sessionStorage: SessionStorage;
+  /** The file picks in progress. A pick can outlast the session that started it. */
+  activePickIds: Set<string>;
 }
 
 /** What exists from sign-in to the end of the session. */

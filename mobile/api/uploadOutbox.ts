@@ -103,7 +103,10 @@ async function removeOrphanedQueuedFiles({
   services,
   cipher,
   deviceStorage,
+  activePickIds,
 }: AppScope): Promise<void> {
+  // A pick writes its file before the draft that refers to it.
+  if (activePickIds.size > 0) return;
   const files = createEncryptedFiles(services.media.queuedFiles, cipher);
   const storedIds = await files.listIds();
   const unsentEntries = await listUnsentEntries(deviceStorage);

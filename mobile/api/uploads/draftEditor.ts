@@ -52,7 +52,7 @@ function validateFile({ name, mimeType: declaredType, sizeBytes }: PickedFile): 
 }
 
 export async function loadDraftEditor(
-  { services, accountStorage }: SessionScope,
+  { services, accountStorage, activePickIds }: SessionScope,
   files: EncryptedFiles,
   lane: OutboxLane<QueuedUpload>,
 ): Promise<DraftEditor> {
@@ -94,6 +94,8 @@ export async function loadDraftEditor(
     store,
     async pickFiles(origin, source) {
       const rejectedFiles: PickResult['rejectedFiles'] = [];
+      const pickId = services.cryptography.createUuid();
+      activePickIds.add(pickId);
       await updateDraft(origin, { isPicking: true }).catch(() => undefined);
       try {
         const { isPermissionDenied } = await picker.pickFiles(source, (file) =>
@@ -108,6 +110,7 @@ export async function loadDraftEditor(
         );
         return { isPermissionDenied, rejectedFiles };
       } finally {
+        activePickIds.delete(pickId);
         ignoreStorageFailure(updateDraft(origin, { isPicking: false }));
       }
     },

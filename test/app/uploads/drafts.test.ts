@@ -102,3 +102,15 @@ test('discarding a draft deletes its files', async ({ server }) => {
   await expect.poll(app.countDeviceFiles).toBe(0);
   expect(app.listDrafts()).toEqual([]);
 });
+
+test('a photo that is being saved when the session ends is kept', async ({ server }) => {
+  const app = await startUploadingApp(server);
+  const { queuedFiles } = app.device.services.media;
+  const { writeFile } = queuedFiles;
+  queuedFiles.writeFile = (name, bytes) => writeFile(name, bytes).then(app.signOut);
+
+  await app.pickFiles(photo);
+  await app.signIn();
+
+  expect(app.listDrafts()).toMatchObject([{ files: [{ fileName: 'scene.jpg' }] }]);
+});
