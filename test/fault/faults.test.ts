@@ -7,7 +7,7 @@ import { runFaultTest } from './runFaultTest';
 const SHORT_RUN_SEED = 20_271_107;
 const PROGRESS_INTERVAL_MS = 30_000;
 
-const isLongRun = import.meta.env.MODE === 'long';
+const isLongRun = process.env.FAULT_PROFILE === 'long';
 const profile = isLongRun ? LONG_PROFILE : SHORT_PROFILE;
 const seed = Number(process.env.FAULT_SEED ?? (isLongRun ? randomInt(2 ** 31) : SHORT_RUN_SEED));
 
