@@ -147,6 +147,15 @@ describe('native behavior', () => {
     expect(screen.getByText(/Connecting – last updated/)).toBeOnTheScreen();
   });
 
+  test('an open sheet is covered in the task switcher', async () => {
+    const initialState = AppState.currentState;
+    AppState.currentState = 'inactive';
+    await pressControl('Clear');
+
+    expect(screen.getByTestId('task-switcher-cover')).toBeOnTheScreen();
+    AppState.currentState = initialState;
+  });
+
   test('the back button closes a sheet', async () => {
     await pressControl('Clear');
 

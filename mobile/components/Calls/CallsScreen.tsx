@@ -56,7 +56,7 @@ export function CallsScreen(): ReactNode {
           icon={History}
           label="My recent calls"
           variant="header"
-          onPress={() => router.push('/recent-calls')}
+          onPress={() => router.navigate('/recent-calls')}
         />
       )}
       <FiltersButton />

@@ -55,6 +55,7 @@ export function CommentFeed({ call, comments, header }: CommentFeedProps): React
           initialScrollIndex={entries.length > 0 ? entries.length - 1 : undefined}
           onScroll={handleScroll}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
           contentContainerStyle={styles.feedContent}
           ListHeaderComponent={header ? <View style={styles.feedRow}>{header}</View> : null}
           ListEmptyComponent={

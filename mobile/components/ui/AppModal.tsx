@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { layoutStyles } from './layoutStyles';
 import { ModalOverlays } from './Overlays';
+import { TaskSwitcherCover } from './TaskSwitcherCover';
 
 interface ModalOptions {
   label: string;
@@ -43,6 +44,7 @@ function NativeModal({ children, ...ownOptions }: AppModalProps): ReactNode {
         </View>
         <SetNestedOptionsContext value={setNestedOptions}>{nestedModal}</SetNestedOptionsContext>
         <ModalOverlays />
+        <TaskSwitcherCover />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -180,3 +180,15 @@ test('a comment that dispatch removes leaves the open list', async ({ app, serve
   await expect(app.getText('Update 40')).toBeHidden();
   await expect(app.getText('Update 39')).toBeInViewport();
 });
+
+test('a nature that is too long for the header is shown whole below it', async ({
+  app,
+  server,
+}) => {
+  const nature = 'Structure fire with people reported trapped. '.repeat(5).trim();
+  await server.link.sendChanges({ calls: [buildCall('c1', { nature })] });
+
+  await app.openCall('c1');
+
+  await expect(app.getText(/^Nature$/).locator('..')).toContainText(nature);
+});
