@@ -1,4 +1,4 @@
-import type { Badge } from '@watchlamp/contract/badges';
+import type { Badge, WarningKind } from '@watchlamp/contract/badges';
 import {
   formatRecordLabel,
   type RecordReference,
@@ -42,13 +42,14 @@ function selectCarriedWarnings(
   `;
 }
 
-export function buildWarrantCondition(
+export function buildWarningCondition(
   type: RecordType,
   id: Expression<string>,
+  kinds: WarningKind[],
   now: Date,
 ): RawBuilder<SqlBool> {
   return sql`exists (
-    select from (${selectCarriedWarnings(type, id, now)}) as carried where kind = 'warrant'
+    select from (${selectCarriedWarnings(type, id, now)}) as carried where kind = any(${kinds})
   )`;
 }
 

@@ -1,3 +1,4 @@
+import type { WarningKind } from '@watchlamp/contract/badges';
 import { formatRecordLabel, type SearchableType } from '@watchlamp/contract/records';
 import {
   MAX_SEARCH_RESULT_COUNT,
@@ -9,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema';
 import { selectRecords, toReferenceKey } from '../queries';
-import { buildWarrantCondition, getCarriedWarnings, toBadges } from '../warnings';
+import { buildWarningCondition, getCarriedWarnings, toBadges } from '../warnings';
 import type { Condition, SearchTier } from './conditions';
 import { generateIncidentTiers } from './incidentTiers';
 import { generatePersonTiers } from './personTiers';
@@ -78,13 +79,17 @@ async function collectCandidates(
     return rows.length === limit;
   }
 
-  /** The limit must not hide a warrant while an equally good match without one is shown. */
-  async function readCutOffWarrants(tier: SearchTier, limit: number): Promise<void> {
+  /** The limit must not hide a warning while an equally good match without one is shown. */
+  async function readCutOffWarnings(tier: SearchTier, limit: number): Promise<void> {
     const distances = [...candidates.values()]
       .filter((candidate) => candidate.tierIndex === tierIndex)
       .map((candidate) => candidate.distance);
-    const hasWarrant = buildWarrantCondition(query.type, sql.ref('candidate.id'), now);
-    await readTier(tier, sql`distance <= ${Math.max(...distances)} and ${hasWarrant}`, limit);
+    const readKinds = (kinds: WarningKind[]): Promise<boolean> => {
+      const hasWarning = buildWarningCondition(query.type, sql.ref('candidate.id'), kinds, now);
+      return readTier(tier, sql`distance <= ${Math.max(...distances)} and ${hasWarning}`, limit);
+    };
+    // If this read is cut off too, its alerts may have displaced warrants.
+    if (await readKinds(['warrant', 'alert'])) await readKinds(['warrant']);
   }
 
   for await (const tier of getTiers(database, query)) {
@@ -95,7 +100,7 @@ async function collectCandidates(
     while (hasMoreRows && !isOverLimit()) hasMoreRows = await readTier(tier, sql`true`, limit);
     if (isOverLimit()) {
       // Incidents are ordered by time, so none that was cut off is an equally good match.
-      if (query.type !== 'incident') await readCutOffWarrants(tier, limit);
+      if (query.type !== 'incident') await readCutOffWarnings(tier, limit);
       break;
     }
     tierIndex++;

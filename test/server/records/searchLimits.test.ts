@@ -44,6 +44,32 @@ test.for(['Smith', 'Smi', 'Smyth'])(
   },
 );
 
+test('the limit does not cut off a person with an alert', async ({ server, officer }) => {
+  await server.link.sendChanges({
+    persons: [...buildPersons(300, 'Smith'), { id: 'Z', lastName: 'Smith', firstName: 'Zoe' }],
+    warnings: [buildWarning(['person', 'Z'], { kind: 'alert' })],
+  });
+
+  const { results } = await officer.searchRecords('person', { lastName: 'Smith' });
+
+  expect(results[0]).toMatchObject({ id: 'Z', badges: [{ kind: 'alert' }] });
+});
+
+test('more alerts than fit do not cut off a warrant', async ({ server, officer }) => {
+  const persons = buildPersons(300, 'Smith');
+  const alerts = persons.map(({ id }) =>
+    buildWarning(['person', id], { id: `alert-${id}`, kind: 'alert' }),
+  );
+  await server.link.sendChanges({
+    persons: [...persons, { id: 'Z', lastName: 'Smith', firstName: 'Zoe' }],
+    warnings: [...alerts, buildWarning(['person', 'Z'])],
+  });
+
+  const { results } = await officer.searchRecords('person', { lastName: 'Smith' });
+
+  expect(results[0]?.id).toBe('Z');
+});
+
 test('the limit does not cut off the vehicle of a wanted owner', async ({ server, officer }) => {
   await server.link.sendChanges({
     vehicles: Array.from({ length: 300 }, (_, index) => ({
