@@ -17,10 +17,8 @@ export const timeZoneSchema = labelSchema.refine(
 );
 
 export const zoneSchema = z.object({ id: idSchema, name: labelSchema });
-export type Zone = z.infer<typeof zoneSchema>;
 
 export const dispositionSchema = z.object({ code: idSchema, label: labelSchema });
-export type Disposition = z.infer<typeof dispositionSchema>;
 
 /** Reply of GET /agency. `version` rises with every change, and each heartbeat carries it. */
 export const agencySchema = z.object({

@@ -3,7 +3,6 @@ import { warningKindSchema } from './badges';
 
 /** `building` is the same street address with another apartment or suite. */
 export const addressMatchSchema = z.enum(['same', 'building']);
-export type AddressMatch = z.infer<typeof addressMatchSchema>;
 
 export const safetyBriefSchema = z.object({
   hazards: z.array(

@@ -60,5 +60,3 @@ export async function connectSocketRecorder(serverUrl: string, token?: string) {
   recorder.messages.unshift(...earlierMessages.filter(({ name }) => !(name in boardEventSchemas)));
   return recorder;
 }
-
-export type SocketRecorder = ReturnType<typeof openSocketRecorder>;

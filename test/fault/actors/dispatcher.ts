@@ -124,5 +124,3 @@ export function startDispatcher(run: RunContext, cluster: Cluster, link: Link) {
     },
   };
 }
-
-export type Dispatcher = ReturnType<typeof startDispatcher>;
