@@ -4,7 +4,7 @@ import {
   type RecordReference,
   type RecordType,
 } from '@watchlamp/contract/records';
-import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
 import { selectInvolvements } from './involvementQuery';
 import { getRecords, groupIdsByType, toReferenceKey } from './queries';
@@ -42,15 +42,16 @@ function selectCarriedWarnings(
   `;
 }
 
-export function buildWarningCondition(
+/** Selects one row if the record carries any warning. "warrant" sorts after "alert". */
+export function selectWorstWarningKind(
   type: RecordType,
   id: Expression<string>,
-  kinds: WarningKind[],
   now: Date,
-): RawBuilder<SqlBool> {
-  return sql`exists (
-    select from (${selectCarriedWarnings(type, id, now)}) as carried where kind = any(${kinds})
-  )`;
+): RawBuilder<{ kind: WarningKind }> {
+  return sql`
+    select max(kind) as kind from (${selectCarriedWarnings(type, id, now)}) as carried
+    having count(*) > 0
+  `;
 }
 
 /** Returns each record's warnings by `toReferenceKey`: warrants first, then direct ones first. */

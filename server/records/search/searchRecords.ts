@@ -1,4 +1,3 @@
-import type { WarningKind } from '@watchlamp/contract/badges';
 import { formatRecordLabel, type SearchableType } from '@watchlamp/contract/records';
 import {
   MAX_SEARCH_RESULT_COUNT,
@@ -10,7 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema';
 import { selectRecords, toReferenceKey } from '../queries';
-import { buildWarningCondition, getCarriedWarnings, toBadges } from '../warnings';
+import { getCarriedWarnings, selectWorstWarningKind, toBadges } from '../warnings';
 import type { Condition, SearchTier } from './conditions';
 import { generateIncidentTiers } from './incidentTiers';
 import { generatePersonTiers } from './personTiers';
@@ -68,8 +67,8 @@ async function collectCandidates(
   let tierIndex = 0;
 
   /** Returns whether the tier may have further rows. */
-  async function readTier(tier: SearchTier, filter: Condition, limit: number): Promise<boolean> {
-    const condition: Condition = sql`candidate.id <> all(${[...candidates.keys()]}) and ${filter}`;
+  async function readTier(tier: SearchTier, limit: number): Promise<boolean> {
+    const condition: Condition = sql`candidate.id <> all(${[...candidates.keys()]})`;
     const rows = await listCandidateRows(database, query.type, { tier, condition, limit });
     for (const { distance, ...record } of rows) {
       if (distance < (candidates.get(record.id)?.distance ?? Infinity)) {
@@ -84,12 +83,18 @@ async function collectCandidates(
     const distances = [...candidates.values()]
       .filter((candidate) => candidate.tierIndex === tierIndex)
       .map((candidate) => candidate.distance);
-    const readKinds = (kinds: WarningKind[]): Promise<boolean> => {
-      const hasWarning = buildWarningCondition(query.type, sql.ref('candidate.id'), kinds, now);
-      return readTier(tier, sql`distance <= ${Math.max(...distances)} and ${hasWarning}`, limit);
-    };
-    // If this read is cut off too, its alerts may have displaced warrants.
-    if (await readKinds(['warrant', 'alert'])) await readKinds(['warrant']);
+    const worstKind = selectWorstWarningKind(query.type, sql.ref('candidate.id'), now);
+    // Alerts are capped at half of the rows, so that one pass finds both and they displace no warrant.
+    const warnedCandidates = sql`
+      select id, distance from (
+        select id, distance, kind,
+          count(*) filter (where kind = 'alert') over (rows unbounded preceding) as alert_count
+        from (${tier.candidates}) as candidate, lateral (${worstKind}) as warning
+        where distance <= ${Math.max(...distances)}
+      ) as warned
+      where kind = 'warrant' or alert_count <= ${limit}
+    `;
+    await readTier({ ...tier, candidates: warnedCandidates }, 2 * limit);
   }
 
   for await (const tier of getTiers(database, query)) {
@@ -97,7 +102,7 @@ async function collectCandidates(
     const limit = MAX_SEARCH_RESULT_COUNT + 1 - candidates.size;
     // A person who matches under several names fills several rows, so one read may fall short.
     let hasMoreRows = true;
-    while (hasMoreRows && !isOverLimit()) hasMoreRows = await readTier(tier, sql`true`, limit);
+    while (hasMoreRows && !isOverLimit()) hasMoreRows = await readTier(tier, limit);
     if (isOverLimit()) {
       // Incidents are ordered by time, so none that was cut off is an equally good match.
       if (query.type !== 'incident') await readCutOffWarnings(tier, limit);
