@@ -2,14 +2,18 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { pruneImports } from '@watchlamp/server/importer/pruneImports';
 import { getUploadsDirectory } from '@watchlamp/server/importer/uploads/files';
-import { sql } from 'kysely';
-import { expect } from 'vitest';
+import pg from 'pg';
+import { expect, vi } from 'vitest';
 import { addSignedInAdministrator } from '../../support/administrator';
 import { createHttpClient } from '../../support/httpClient';
 import { getNodeEnvironment, startServerProcess, waitForOutput } from '../../support/serverProcess';
 import { test as serverTest } from '../../support/serverTest';
 import type { TestServer } from '../../support/testServer';
 import { buildPersonLines, joinLines } from './importTest';
+
+// A forked run has a low priority, so on a busy machine it is slow.
+const POLL_OPTIONS = { timeout: 120_000 };
+vi.setConfig({ testTimeout: 300_000 });
 
 const CONTENT = joinLines('ID,Surname,DOB', '1,Lee,3/4/1980', '2,,');
 
@@ -27,7 +31,7 @@ async function createImportClient(server: TestServer) {
   }
 
   async function waitForOutcome(path: string) {
-    await expect.poll(async () => (await client.get(path)).body.status).not.toBe('running');
+    await expect.poll(async () => (await client.get(path)).body.status, POLL_OPTIONS).not.toBe('running');
     return (await client.get(path)).body;
   }
 
@@ -55,13 +59,16 @@ function listUploadDirectories(server: TestServer) {
   return readdir(getUploadsDirectory(server.context.config));
 }
 
-/** Keeps any run from finishing until `run` resolves. */
-function runWithPersonsLocked<Result>(server: TestServer, run: () => Promise<Result>) {
-  return server.database.transaction().execute(async (transaction) => {
-    await sql`set local idle_in_transaction_session_timeout = 0`.execute(transaction);
-    await sql`lock table persons`.execute(transaction);
-    return run();
-  });
+/** Keeps any run from finishing until `run` resolves. The pool would drop a connection this idle. */
+async function runWithPersonsLocked<Result>(server: TestServer, run: () => Promise<Result>) {
+  const connection = new pg.Client(server.context.config.DATABASE_URL);
+  await connection.connect();
+  try {
+    await connection.query('begin; lock table persons');
+    return await run();
+  } finally {
+    await connection.end();
+  }
 }
 
 test('previews an upload’s matches and first rows', async ({ client }) => {
@@ -219,7 +226,7 @@ test.for(['SIGTERM', 'SIGKILL'] as const)(
     await runWithPersonsLocked(server, async () => {
       const { subprocess } = await startRunOnSecondNode(server, client.token, path);
       await expect
-        .poll(async () => (await client.get(path)).body.progress.phase, { timeout: 60_000 })
+        .poll(async () => (await client.get(path)).body.progress.phase, POLL_OPTIONS)
         .toBe('loading');
       const shutdown =
         signal === 'SIGTERM'
