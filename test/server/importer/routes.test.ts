@@ -31,7 +31,9 @@ async function createImportClient(server: TestServer) {
   }
 
   async function waitForOutcome(path: string) {
-    await expect.poll(async () => (await client.get(path)).body.status, POLL_OPTIONS).not.toBe('running');
+    await expect
+      .poll(async () => (await client.get(path)).body.status, POLL_OPTIONS)
+      .not.toBe('running');
     return (await client.get(path)).body;
   }
 
