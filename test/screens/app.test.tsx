@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
@@ -50,6 +50,17 @@ describe('signed out', () => {
       Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
     ).toHaveBeenCalled();
   });
+});
+
+test('a remounted root keeps the one running session', async () => {
+  const AppRoot = await launchAndSignIn(server);
+
+  screen.unmount();
+  render(<AppRoot />);
+  await screen.findByText('My calls');
+  await settleApp();
+
+  expect(server.emitter.getAttemptCount()).toBe(1);
 });
 
 describe('screens', () => {

@@ -3,21 +3,23 @@ import { resolve } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { deleteItemAsync } from 'expo-secure-store';
-import { AppRoot } from '@/components/Root/AppRoot';
+import { createAppRoot } from '@/components/Root/AppRoot';
 import { createExpoServices } from '@/device/services';
 import { createFakeServer, FAKE_SERVER_URL, type FakeServer } from '../support/fakeServer';
 
 const ROUTES_DIRECTORY = resolve('mobile/app');
 
-/** What Metro's `require.context` gives the entry points. */
-const routes = Object.assign((key: string) => jest.requireActual(resolve(ROUTES_DIRECTORY, key)), {
-  id: ROUTES_DIRECTORY,
-  resolve: (key: string) => key,
-  keys: () =>
-    readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
-      .filter((path) => path.endsWith('.tsx'))
-      .map((path) => `./${path}`),
-});
+/** What Metro's `require.context` gives. On Android, the router restores its state for a reused one. */
+function createRoutes() {
+  return Object.assign((key: string) => jest.requireActual(resolve(ROUTES_DIRECTORY, key)), {
+    id: ROUTES_DIRECTORY,
+    resolve: (key: string) => key,
+    keys: () =>
+      readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: 'utf8' })
+        .filter((path) => path.endsWith('.tsx'))
+        .map((path) => `./${path}`),
+  });
+}
 
 configure({ asyncUtilTimeout: 5000 });
 
@@ -49,8 +51,14 @@ export function typeInField(label: string, text: string) {
 
 /** Launches a fresh install with the shipped entry's services. */
 export async function launchApp(server = createFakeServer()) {
-  render(<AppRoot services={createExpoServices()} transport={server.transport} routes={routes} />);
+  const AppRoot = createAppRoot({
+    services: createExpoServices(),
+    transport: server.transport,
+    routes: createRoutes(),
+  });
+  render(<AppRoot />);
   await screen.findByText('Welcome to Watchlamp');
+  return AppRoot;
 }
 
 export async function addServer(address = FAKE_SERVER_URL) {
@@ -60,9 +68,10 @@ export async function addServer(address = FAKE_SERVER_URL) {
 }
 
 export async function launchAndSignIn(server: FakeServer) {
-  await launchApp(server);
+  const AppRoot = await launchApp(server);
   await addServer();
   typeInField('User ID', 'diaz');
   typeInField('Password', 'password');
   await pressControl('Sign in');
+  return AppRoot;
 }

@@ -3,11 +3,11 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { PlayfairDisplay_700Bold } from '@expo-google-fonts/playfair-display/700Bold';
-import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { QueryClientProvider, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { loadApplication } from '@/api/application';
 import { ApplicationContext } from '@/api/context';
@@ -28,22 +28,26 @@ const FONTS = {
 // expo-splash-screen requires this call at module scope: inside a component it can come too late.
 void SplashScreen.preventAutoHideAsync();
 
-interface AppRootProps {
+interface AppRootOptions {
   services: DeviceServices;
   transport: Transport;
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-export function AppRoot({ services, transport, routes }: AppRootProps): ReactNode {
+interface AppRootProps extends AppRootOptions {
+  /** Serves launch and the signed-out screens. Each session has a query client of its own. */
+  queryClient: QueryClient;
+}
+
+function AppRoot({ services, transport, routes, queryClient }: AppRootProps): ReactNode {
   const styles = useRootStyles();
-  // Serves launch and the signed-out screens. Each session has a query client of its own.
-  const [queryClient] = useState(createQueryClient);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const launch = useQuery(
     {
       queryKey: ['application'],
       queryFn: () => loadApplication(services, transport),
       staleTime: Infinity,
+      gcTime: Infinity,
     },
     queryClient,
   );
@@ -72,4 +76,15 @@ export function AppRoot({ services, transport, routes }: AppRootProps): ReactNod
       </ApplicationContext>
     </QueryClientProvider>
   );
+}
+
+/**
+ * Android remounts the root when it recreates its activity. The application outlives the root, so
+ * that one session never has two runtimes.
+ */
+export function createAppRoot(options: AppRootOptions): () => ReactNode {
+  const queryClient = createQueryClient();
+  return function MountedAppRoot() {
+    return <AppRoot {...options} queryClient={queryClient} />;
+  };
 }

@@ -1,10 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { createNetworkTransport } from '@/api/transport';
-import { AppRoot } from '@/components/Root/AppRoot';
+import { createAppRoot } from '@/components/Root/AppRoot';
 import { createExpoServices } from '@/device/services';
 import { routes } from './routes';
 
 const services = createExpoServices();
 const transport = createNetworkTransport();
 
-registerRootComponent(() => <AppRoot services={services} transport={transport} routes={routes} />);
+registerRootComponent(createAppRoot({ services, transport, routes }));
