@@ -16,6 +16,9 @@ import { generatePersonTiers } from './personTiers';
 import { listPropertyTiers } from './propertyTiers';
 import { listVehicleTiers } from './vehicleTiers';
 
+/** Bounds the second read of a very broad search. Warrants and alerts each get this many rows. */
+const MAX_CUT_OFF_ROWS_PER_KIND = MAX_SEARCH_RESULT_COUNT / 2;
+
 type CandidateRow = SearchResult['record'] & { distance: number };
 
 interface Candidate {
@@ -78,11 +81,12 @@ async function collectCandidates(
     return rows.length === limit;
   }
 
-  /** The limit must not hide a warning while an equally good match without one is shown. */
+  /** Finds the equally good matches with a warning that the limit cut off. */
   async function readCutOffWarnings(tier: SearchTier, limit: number): Promise<void> {
     const distances = [...candidates.values()]
       .filter((candidate) => candidate.tierIndex === tierIndex)
       .map((candidate) => candidate.distance);
+    const rowsPerKind = Math.min(limit, MAX_CUT_OFF_ROWS_PER_KIND);
     const worstKind = selectWorstWarningKind(query.type, sql.ref('candidate.id'), now);
     // Alerts are capped at half of the rows, so that one pass finds both and they displace no warrant.
     const warnedCandidates = sql`
@@ -92,9 +96,9 @@ async function collectCandidates(
         from (${tier.candidates}) as candidate, lateral (${worstKind}) as warning
         where distance <= ${Math.max(...distances)}
       ) as warned
-      where kind = 'warrant' or alert_count <= ${limit}
+      where kind = 'warrant' or alert_count <= ${rowsPerKind}
     `;
-    await readTier({ ...tier, candidates: warnedCandidates }, 2 * limit);
+    await readTier({ ...tier, candidates: warnedCandidates }, 2 * rowsPerKind);
   }
 
   for await (const tier of getTiers(database, query)) {
