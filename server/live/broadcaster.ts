@@ -7,8 +7,14 @@ const BACKLOG_CHECK_BYTES = 256 * 1024;
 
 type Connection = LiveSocket['conn'];
 
+export interface SocketEvent {
+  name: string;
+  payload: object;
+}
+
 export interface Broadcaster {
-  broadcastEvent(name: string, payload: object): void;
+  /** Each socket gets all of `events` in one write. */
+  broadcastEvents(events: SocketEvent[]): void;
   /** Clients see a transport failure, on which they reconnect and fetch a snapshot. */
   dropConnections(): void;
 }
@@ -23,6 +29,21 @@ function combineFlushedWrites(connection: Connection): void {
   const { socket } = connection.request;
   connection.on('flush', () => socket.cork());
   connection.on('drain', () => socket.uncork());
+}
+
+/**
+ * Engine.IO flushes each packet at once while its transport is writable. Packets that `emitPackets`
+ * sends stay in the buffer instead, until the next packet flushes them.
+ */
+function bufferPackets(connections: Iterable<Connection>, emitPackets: () => void): void {
+  const transports = Array.from(connections, ({ transport }) => transport);
+  const writableTransports = transports.filter(({ writable }) => writable);
+  for (const transport of writableTransports) transport.writable = false;
+  try {
+    emitPackets();
+  } finally {
+    for (const transport of writableTransports) transport.writable = true;
+  }
 }
 
 /** Broadcasts to every socket, and drops those that stop reading. */
@@ -46,10 +67,19 @@ export function createBroadcaster(io: LiveServer): Broadcaster {
     }
   }
 
-  return {
-    broadcastEvent(name, payload) {
+  function emitEvents(events: SocketEvent[]): void {
+    for (const { name, payload } of events) {
       totalBytes += Buffer.byteLength(JSON.stringify(payload));
       io.emit(name, payload);
+    }
+  }
+
+  return {
+    broadcastEvents(events) {
+      if (events.length > 1) {
+        bufferPackets(totalBytesAtDrain.keys(), () => emitEvents(events.slice(0, -1)));
+      }
+      emitEvents(events.slice(-1));
       if (totalBytes - totalBytesAtCheck >= BACKLOG_CHECK_BYTES) dropStalledConnections();
     },
     dropConnections() {

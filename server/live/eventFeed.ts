@@ -8,6 +8,7 @@ import { coalesceRuns } from '../coalesceRuns';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/schema';
 import { getLinkLastHeardAt } from '../link/keys';
+import type { SocketEvent } from './broadcaster';
 
 /** Sockets flush and requests are served between batches. */
 const EVENT_BATCH_SIZE = 25;
@@ -22,7 +23,7 @@ interface StoredEvent {
 }
 
 export interface EventListener {
-  emitEvent(name: BoardEventName, payload: object): void;
+  emitEvents(events: SocketEvent[]): void;
   getClientCount(): number;
   /** Called when events are skipped: they were pruned or too many, or a backup was restored. */
   resetClients(): void;
@@ -52,6 +53,10 @@ function readEventBatch(
     .executeTakeFirstOrThrow();
 }
 
+function toSocketEvent({ revision, name, payload }: StoredEvent): SocketEvent {
+  return { name, payload: { revision, ...payload } };
+}
+
 function isBacklogTooLarge(eventCount: number, clientCount: number): boolean {
   return (
     eventCount > MAX_BACKLOG_EVENT_COUNT && eventCount * clientCount > MAX_BACKLOG_MESSAGE_COUNT
@@ -79,10 +84,8 @@ export async function openEventFeed(
         listener.resetClients();
         return;
       }
-      for (const event of events) {
-        emittedRevision = event.revision;
-        listener.emitEvent(event.name, { revision: event.revision, ...event.payload });
-      }
+      emittedRevision = events.at(-1)?.revision ?? afterRevision;
+      listener.emitEvents(events.map(toSocketEvent));
       if (emittedRevision >= revision) return;
     }
   });

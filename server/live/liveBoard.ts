@@ -45,10 +45,10 @@ export async function startLiveBoard(
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
     allowRequest: (_request, callback) => callback(null, !isClosed),
   });
-  const { broadcastEvent, dropConnections } = createBroadcaster(io);
+  const { broadcastEvents, dropConnections } = createBroadcaster(io);
   const getSocketCount = (): number => io.sockets.sockets.size;
   const feed = await openEventFeed(liveContext, {
-    emitEvent: broadcastEvent,
+    emitEvents: broadcastEvents,
     getClientCount: getSocketCount,
     resetClients: dropConnections,
   });
@@ -62,7 +62,7 @@ export async function startLiveBoard(
   }
 
   async function broadcastHeartbeat(): Promise<void> {
-    broadcastEvent('heartbeat', await feed.readHeartbeat());
+    broadcastEvents([{ name: 'heartbeat', payload: await feed.readHeartbeat() }]);
   }
 
   io.use((socket, next) => void authenticateSocket(context, socket).then(next));

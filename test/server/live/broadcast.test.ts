@@ -104,7 +104,7 @@ test('clients are dropped when events were pruned before being emitted', async (
 });
 
 test('a large backlog for many clients is replaced by a reset', async ({ server }) => {
-  const listener = { emitEvent: vi.fn(), resetClients: vi.fn(), getClientCount: () => 5000 };
+  const listener = { emitEvents: vi.fn(), resetClients: vi.fn(), getClientCount: () => 5000 };
   const feed = await openEventFeed(server.context, listener);
   const units = Array.from({ length: 600 }, (_, index) => ({ id: `U${index}`, zoneId: 'A' }));
   await server.link.sendChanges({ units });
@@ -112,7 +112,7 @@ test('a large backlog for many clients is replaced by a reset', async ({ server 
   await feed.emitNewEvents();
 
   expect(listener.resetClients).toHaveBeenCalledOnce();
-  expect(listener.emitEvent).not.toHaveBeenCalled();
+  expect(listener.emitEvents).not.toHaveBeenCalled();
 });
 
 /** A TCP relay to `serverUrl`. Pausing one of `upstreams` stops reading from the server. */
