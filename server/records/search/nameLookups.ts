@@ -30,8 +30,10 @@ function listPairLookups(
   extraDistance: number,
 ): NameLookup[] {
   const firstNames = filterByField(firstVariants, 'first');
-  return filterByField(lastVariants, 'last').flatMap((last) =>
+  return filterByField(lastVariants, 'last').flatMap((last, lastIndex) =>
     firstNames
+      // Both lists are sorted, so a pair past this bound has MAX_LOOKUP_COUNT nearer ones.
+      .slice(0, Math.floor(MAX_LOOKUP_COUNT / (lastIndex + 1)))
       .filter((first) => last.distance + first.distance + extraDistance <= MAX_FULL_NAME_DISTANCE)
       .map((first) => ({
         field: last.field,
