@@ -13,6 +13,8 @@ export interface ServerContext {
   mailer: Mailer | null;
   logger: Logger;
   database: Database;
+  /** The same database with cached plans, for frequent statements that read or write few rows. */
+  lookupDatabase: Database;
   notifications: Notifications;
   authenticateSession: SessionAuthenticator;
   /** The module that is forked for a back-office import. Without it, imports run in this process. */

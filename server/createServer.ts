@@ -5,10 +5,9 @@ import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { createSessionAuthenticator } from './accounts/authenticateSession';
 import type { ServerContext } from './context';
-import { connectDatabase } from './database/connect';
+import { connectDatabase, connectLookupDatabase } from './database/connect';
 import { listenForNotifications } from './database/notifications';
 import { openDatabase } from './database/open';
-import type { Database } from './database/schema';
 import { registerBackOfficeFiles } from './http/backOfficeFiles';
 import { registerConnectionDraining } from './http/connectionDraining';
 import { createFastify } from './http/createFastify';
@@ -43,17 +42,24 @@ async function prepareAttachmentsDirectory(directory: string): Promise<void> {
 }
 
 /** Migrations run on a pool of their own, which has no query timeout. */
-async function prepareDatabase({ config, logger }: ServerOptions): Promise<Database> {
+async function prepareDatabase({
+  config,
+  logger,
+}: ServerOptions): Promise<Pick<ServerContext, 'database' | 'lookupDatabase'>> {
   const logError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
   const migrationDatabase = await openDatabase(config.DATABASE_URL, logError);
   await migrationDatabase.destroy();
-  return connectDatabase(config.DATABASE_URL, logError, config.QUERY_TIMEOUT_SECONDS * 1000);
+  const queryTimeoutMs = config.QUERY_TIMEOUT_SECONDS * 1000;
+  return {
+    database: connectDatabase(config.DATABASE_URL, logError, queryTimeoutMs),
+    lookupDatabase: connectLookupDatabase(config.DATABASE_URL, logError, queryTimeoutMs),
+  };
 }
 
 export async function createServer(options: ServerOptions): Promise<WatchlampServer> {
   const { config, clock, mailer, logger, importEntryPoint, backOfficeDirectory } = options;
   await prepareAttachmentsDirectory(config.ATTACHMENTS_DIR);
-  const database = await prepareDatabase(options);
+  const { database, lookupDatabase } = await prepareDatabase(options);
   const notifications = await listenForNotifications(config.DATABASE_URL, logger);
   const shutdown = new AbortController();
   const shutdownSignal = shutdown.signal;
@@ -64,10 +70,15 @@ export async function createServer(options: ServerOptions): Promise<WatchlampSer
     mailer,
     logger,
     database,
+    lookupDatabase,
     notifications,
     shutdownSignal,
     importEntryPoint,
-    authenticateSession: await createSessionAuthenticator(database, clock, config.SESSION_SECRET),
+    authenticateSession: await createSessionAuthenticator(
+      lookupDatabase,
+      clock,
+      config.SESSION_SECRET,
+    ),
   };
 
   const http = createFastify(context);
@@ -81,7 +92,7 @@ export async function createServer(options: ServerOptions): Promise<WatchlampSer
   http.addHook('onClose', async () => {
     await pruning.stop();
     await notifications.close();
-    await database.destroy();
+    await Promise.all([database.destroy(), lookupDatabase.destroy()]);
   });
 
   await registerTelemetry(http, context, liveBoard);

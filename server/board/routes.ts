@@ -30,9 +30,9 @@ function describeDetailRead(detail: CallDetail): AuditSubject {
   return { targetType: 'call', targetId, targetLabel, detail: { restricted, stateReturnIds } };
 }
 
-export function createBoardRoutes({ database }: ServerContext): Route[] {
-  const readCallsSnapshot = createSnapshotReader(database, 'calls');
-  const readUnitsSnapshot = createSnapshotReader(database, 'units');
+export function createBoardRoutes({ database, lookupDatabase }: ServerContext): Route[] {
+  const readCallsSnapshot = createSnapshotReader(lookupDatabase, 'calls');
+  const readUnitsSnapshot = createSnapshotReader(lookupDatabase, 'units');
   const boardAudit = { none: 'The same data is broadcast to every signed-in officer' };
 
   return [
@@ -63,7 +63,7 @@ export function createBoardRoutes({ database }: ServerContext): Route[] {
       params: idParamsSchema,
       reply: callDetailSchema,
       handle: ({ caller, params: { id: callId }, now, writeAudit }) =>
-        database
+        lookupDatabase
           .transaction()
           .setIsolationLevel('repeatable read')
           .execute(async (transaction) => {
@@ -85,6 +85,7 @@ export function createBoardRoutes({ database }: ServerContext): Route[] {
         return { calls: unitId ? await listRecentCalls(database, unitId, now) : [] };
       },
     }),
+    // These wait for the board lock, and must not occupy the connections that reads need.
     ...createFieldRoutes(database),
   ];
 }

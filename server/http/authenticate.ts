@@ -22,7 +22,7 @@ export async function authenticateRequest(
     throw new RequestError(401, 'unauthenticated', 'The Authorization header has no bearer token');
   }
   return access === 'link'
-    ? authenticateLinkKey(context.database, credential, context.clock.getNow())
+    ? authenticateLinkKey(context.lookupDatabase, credential, context.clock.getNow())
     : context.authenticateSession(credential);
 }
 

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { RequestError } from '../http/requestError';
 
@@ -52,6 +53,8 @@ export async function authenticateLinkKey(
       .updateTable('linkKeys')
       .set({ lastUsedAt: now.toISOString() })
       .where('id', '=', id)
+      // A dispatch must not wait for the disk twice, and a crash may lose this value harmlessly.
+      .returning(sql`set_config('synchronous_commit', 'off', true)`.as('synchronousCommit'))
       .execute();
   }
   return { kind: 'link', keyId: id, keyName: name };

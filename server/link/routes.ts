@@ -5,14 +5,25 @@ import {
   linkChangesSchema,
   MAX_LINK_BODY_BYTES,
   MAX_LINK_ITEM_COUNT,
+  type LinkChanges,
 } from '@watchlamp/contract/link/changes';
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/schema';
 import { RequestError } from '../http/requestError';
 import { defineRoute, type Route } from '../http/route';
 import { applyLinkChanges } from './applyLinkChanges';
 import { waitForFieldActions } from './fieldActions';
 import { assertLinkKeyActive } from './keys';
+
+/** A larger request needs plans that are made for its number of rows. */
+const MAX_LOOKUP_ITEM_COUNT = 100;
+
+function getLinkDatabase(context: ServerContext, changes: LinkChanges): Database {
+  return countLinkItems(changes) > MAX_LOOKUP_ITEM_COUNT
+    ? context.database
+    : context.lookupDatabase;
+}
 
 function checkItemCount(
   request: FastifyRequest,
@@ -39,13 +50,15 @@ export function createLinkRoutes(context: ServerContext): Route[] {
       reply: changeCountsSchema,
       fastifyOptions: { bodyLimit: MAX_LINK_BODY_BYTES, preValidation: checkItemCount },
       handle: ({ body, now, writeAudit }) =>
-        context.database.transaction().execute(async (transaction) => {
-          const counts = await applyLinkChanges(transaction, body, now);
-          if (counts.added + counts.changed > 0) {
-            await writeAudit(transaction, { detail: { lists: Object.keys(body), ...counts } });
-          }
-          return counts;
-        }),
+        getLinkDatabase(context, body)
+          .transaction()
+          .execute(async (transaction) => {
+            const counts = await applyLinkChanges(transaction, body, now);
+            if (counts.added + counts.changed > 0) {
+              await writeAudit(transaction, { detail: { lists: Object.keys(body), ...counts } });
+            }
+            return counts;
+          }),
     }),
     defineRoute({
       method: 'GET',

@@ -4,7 +4,7 @@ import { Server } from 'socket.io';
 import { coalesceRuns } from '../coalesceRuns';
 import { refreshExpiredBriefs } from '../board/staleBriefs';
 import type { ServerContext } from '../context';
-import { connectDatabase } from '../database/connect';
+import { connectLookupDatabase } from '../database/connect';
 import { createBroadcaster } from './broadcaster';
 import { openEventFeed } from './eventFeed';
 import { authenticateSocket, checkSocketSessions, type LiveServer } from './socketSessions';
@@ -24,7 +24,7 @@ export interface LiveBoard {
  */
 function createLiveContext(context: ServerContext): ServerContext {
   const { config, logger } = context;
-  const database = connectDatabase(
+  const database = connectLookupDatabase(
     config.DATABASE_URL,
     (error) => logger.warn({ err: error }, 'Live board connection lost'),
     config.QUERY_TIMEOUT_SECONDS * 1000,

@@ -4,7 +4,7 @@ import {
   recordDetailSchema,
   recordParamsSchema,
 } from '@watchlamp/contract/recordDetail';
-import { searchQuerySchema, searchReplySchema } from '@watchlamp/contract/search';
+import { searchQuerySchema, searchReplySchema, type SearchQuery } from '@watchlamp/contract/search';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
 import { defineRoute, type Route } from '../http/route';
@@ -14,9 +14,15 @@ import { getRecord, getRecordDetail } from './recordDetail';
 import { searchRecords } from './search/searchRecords';
 
 /** A burst of searches must leave database connections and processor time for dispatches. */
-const MAX_CONCURRENT_SEARCH_COUNT = 4;
+const MAX_CONCURRENT_SEARCH_COUNT = 2;
 
-export function createRecordRoutes({ database }: ServerContext): Route[] {
+/** Which field's index is the faster one then depends on the terms, so no plan can be cached. */
+function hasCompetingIndexes(query: SearchQuery): boolean {
+  const { plate, vin, serial, description, number, from, to } = query;
+  return Boolean((plate && vin) || (serial && description) || (number && (from || to)));
+}
+
+export function createRecordRoutes({ database, lookupDatabase }: ServerContext): Route[] {
   const queueSearch = pLimit(MAX_CONCURRENT_SEARCH_COUNT);
   return [
     defineRoute({
@@ -29,8 +35,9 @@ export function createRecordRoutes({ database }: ServerContext): Route[] {
       reply: searchReplySchema,
       handle: ({ query, now, writeAudit }) =>
         queueSearch(async () => {
-          const reply = await searchRecords(database, query, now);
-          await writeAudit(database, describeSearch(query, reply));
+          const searchDatabase = hasCompetingIndexes(query) ? database : lookupDatabase;
+          const reply = await searchRecords(searchDatabase, query, now);
+          await writeAudit(lookupDatabase, describeSearch(query, reply));
           return reply;
         }),
     }),
@@ -43,8 +50,8 @@ export function createRecordRoutes({ database }: ServerContext): Route[] {
       params: recordParamsSchema,
       reply: recordDetailSchema,
       async handle({ params, now, writeAudit }) {
-        const detail = await getRecordDetail(database, params, now);
-        await writeAudit(database, describeRecordView(detail, detail.warnings));
+        const detail = await getRecordDetail(lookupDatabase, params, now);
+        await writeAudit(lookupDatabase, describeRecordView(detail, detail.warnings));
         return detail;
       },
     }),
@@ -58,11 +65,11 @@ export function createRecordRoutes({ database }: ServerContext): Route[] {
       query: involvementsQuerySchema,
       reply: involvementPageSchema,
       async handle({ params, query, now, writeAudit }) {
-        const record = await getRecord(database, params);
+        const record = await getRecord(lookupDatabase, params);
         const offset = Number(query.cursor);
-        const page = await getInvolvementPage(database, record, { offset, now });
+        const page = await getInvolvementPage(lookupDatabase, record, { offset, now });
         const detail = { involvementOffset: offset };
-        await writeAudit(database, { ...describeRecordView(record), detail });
+        await writeAudit(lookupDatabase, { ...describeRecordView(record), detail });
         return page;
       },
     }),

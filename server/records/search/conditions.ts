@@ -41,7 +41,7 @@ export function matchKey(column: RawBuilder<unknown>, key: string): FieldConditi
 
 /** A record without a state is kept, because hiding it could hide a warrant. */
 export function matchState(column: RawBuilder<unknown>, stateKey: string): FieldConditions[] {
-  return stateKey ? [{ exact: sql`${column} = ${stateKey} or ${column} is null` }] : [];
+  return stateKey ? [{ exact: sql`coalesce(${column} = ${stateKey}, true)` }] : [];
 }
 
 function getCondition(field: FieldConditions, match: SearchMatch): Condition | null {

@@ -22,11 +22,22 @@ const PLATE_FRAGMENT = /^[^?*]{3,5}$/;
 /** With this many leading characters the B-tree is more selective than the token index. */
 const SELECTIVE_PREFIX = /^[^?*]{3}|^[^?*]+\*$/;
 
+/** Narrows a pattern to an index. A prepared statement cannot derive that from LIKE. */
+function matchPlateIndex(foldedPattern: string): Condition {
+  if (SELECTIVE_PREFIX.test(foldedPattern)) {
+    const [prefix = ''] = foldedPattern.split(/[?*]/);
+    return matchPrefix(sql`folded_plate_key`, prefix);
+  }
+  const tokens = listPlateTokens(foldedPattern);
+  return tokens.length > 0 ? sql`plate_tokens @> ${tokens}::text[]` : sql`true`;
+}
+
 function matchPlatePattern(pattern: string): Required<Omit<FieldConditions, 'exact'>> {
   const foldedPattern = foldLookAlikes(pattern);
-  const tokens = SELECTIVE_PREFIX.test(pattern) ? [] : listPlateTokens(foldedPattern);
-  const conditions: Condition[] = [sql`folded_plate_key like ${toLikePattern(foldedPattern)}`];
-  if (tokens.length > 0) conditions.push(sql`plate_tokens @> ${tokens}::text[]`);
+  const conditions: Condition[] = [
+    matchPlateIndex(foldedPattern),
+    sql`folded_plate_key like ${toLikePattern(foldedPattern)}`,
+  ];
   return {
     partial: matchAll([...conditions, sql`plate_key like ${toLikePattern(pattern)}`]),
     similar: matchAll(conditions),
