@@ -67,6 +67,26 @@ describe('events', () => {
       timeZone: 'America/Chicago',
     });
   });
+
+  test('a reconnect does not fetch an unchanged agency', async ({ app, server, device }) => {
+    server.setFailure('offline');
+    await reconnect(server, device);
+
+    expect(app.getStatus()).toBe('live');
+    expect(server.listRequests('GET /agency')).toHaveLength(1);
+  });
+
+  test('a reconnect fetches an agency that was restored to an older version', async ({
+    app,
+    server,
+    device,
+  }) => {
+    server.setFailure('offline');
+    server.state.agency = { ...server.state.agency, version: 0 };
+    await reconnect(server, device);
+
+    expect(app.getRuntime().queryClient.getQueryData(['agency'])).toMatchObject({ version: 0 });
+  });
 });
 
 describe('status', () => {

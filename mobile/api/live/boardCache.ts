@@ -25,8 +25,11 @@ export interface BoardCache {
   /** Whether an open call shows data from before `revision`, even if a request is under way. */
   hasStaleDetail(revision: number): boolean;
   subscribeToDetailReplies(listener: () => void): void;
-  /** Fetches everything that is on screen. Rejects unless all of it arrived. */
-  fetchSnapshots(): Promise<void>;
+  /**
+   * Fetches everything that is on screen, and the agency unless its cached version is
+   * `agencyVersion`. Rejects unless all of it arrived.
+   */
+  fetchSnapshots(agencyVersion: number | undefined): Promise<void>;
 }
 
 export function createBoardCache(queryClient: QueryClient, queries: BoardQueries): BoardCache {
@@ -57,6 +60,10 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
 
   function isFetching(query: Query): boolean {
     return query.state.fetchStatus === 'fetching';
+  }
+
+  function getAgencyVersion(): number {
+    return queryClient.getQueryData<Agency>(AGENCY_KEY)?.version ?? -1;
   }
 
   function hasGap(revision: number): boolean {
@@ -99,7 +106,7 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
     },
     needsSnapshot: ({ revision, agencyVersion }) =>
       hasGap(revision) ||
-      (queryClient.getQueryData<Agency>(AGENCY_KEY)?.version ?? -1) < agencyVersion ||
+      getAgencyVersion() < agencyVersion ||
       findOpenDetails().some((query) => isOutdated(query) && !isFetching(query)),
     hasStaleDetail: (revision) =>
       findOpenDetails().some((query) => isOutdated(query) || hasMissedEvent(query, revision)),
@@ -109,14 +116,17 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
         if (!cacheEvent.action.manual && isOpenDetail(cacheEvent.query)) listener();
       });
     },
-    async fetchSnapshots() {
+    async fetchSnapshots(agencyVersion) {
       // A request that began before the socket subscribed could miss events, so it is not reused.
       for (const queryKey of [SNAPSHOT_KEY, AGENCY_KEY])
         await queryClient.cancelQueries({ queryKey });
       await Promise.all([
         queryClient.fetchQuery({ ...queries.calls, staleTime: 0 }),
         queryClient.fetchQuery({ ...queries.units, staleTime: 0 }),
-        queryClient.fetchQuery({ ...queries.agency, staleTime: 0 }),
+        queryClient.fetchQuery({
+          ...queries.agency,
+          staleTime: getAgencyVersion() === agencyVersion ? Infinity : 0,
+        }),
         queryClient.invalidateQueries({ queryKey: DETAIL_KEY }),
       ]);
       const detailError = findOpenDetails().find((query) => query.state.error)?.state.error;

@@ -57,7 +57,7 @@ export function createBoardSync(scope: SessionScope, cache: BoardCache): BoardSy
     // Without a socket the snapshot refreshes the screen, but cannot make it live.
     const isSubscribed = lastHeartbeat !== null;
     if (isSubscribed) snapshotState = 'fetching';
-    const hasSucceeded = await cache.fetchSnapshots().then(
+    const hasSucceeded = await cache.fetchSnapshots(lastHeartbeat?.agencyVersion).then(
       () => true,
       () => false,
     );
