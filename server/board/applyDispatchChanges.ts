@@ -19,7 +19,7 @@ import { publishChanges } from './publishChanges';
 import { findCallsWithStaleWarnings, findOpenCallsInBuildings } from './staleBriefs';
 
 /** Returns the names of the lists that have an item or a removal. */
-function getChangedLists({ system, removed = [], ...lists }: LinkChanges): string[] {
+export function getChangedLists({ system, removed = [], ...lists }: LinkChanges): string[] {
   const upsertedLists = Object.entries(lists).filter(([, items]) => items?.length > 0);
   return [...upsertedLists.map(([list]) => list), ...removed.map(({ list }) => list)];
 }

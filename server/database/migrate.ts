@@ -6,6 +6,8 @@ import { BOARD_SQL } from './migrations/004-board';
 import { RECORDS_SQL } from './migrations/005-records';
 import { ATTACHMENTS_SQL } from './migrations/006-attachments';
 import { IMPORTS_SQL } from './migrations/007-imports';
+import { WARNED_RECORDS_SQL } from './migrations/008-warned-records';
+import { AUDIT_FILTERS_SQL } from './migrations/009-audit-filters';
 import type { Database } from './schema';
 
 function createMigration(statements: string): Migration {
@@ -25,6 +27,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-records': createMigration(RECORDS_SQL),
   '006-attachments': createMigration(ATTACHMENTS_SQL),
   '007-imports': createMigration(IMPORTS_SQL),
+  '008-warned-records': createMigration(WARNED_RECORDS_SQL),
+  '009-audit-filters': createMigration(AUDIT_FILTERS_SQL),
 };
 
 /** Kysely migrates in one transaction under an advisory lock, so nodes may start concurrently. */

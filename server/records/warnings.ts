@@ -15,13 +15,11 @@ export type CarriedWarning = Omit<RecordTables['warnings'], 'updatedAt'> & { via
 
 /**
  * The one query that decides which warnings a record carries: its own and, unless it is a person,
- * those of the persons directly involved with it. A warning is active through the end of its
- * `activeUntil` day in the agency's time zone.
+ * those of the persons directly involved with it. Includes expired warnings.
  */
-function selectCarriedWarnings(
+export function selectAllCarriedWarnings(
   type: RecordType,
   id: Expression<string>,
-  now: Date,
 ): RawBuilder<CarriedWarning> {
   const ownWarnings = sql`
     select *, null as via from warnings where record_id = ${id} and record_type = ${type}
@@ -36,6 +34,17 @@ function selectCarriedWarnings(
   return sql`
     select id, record_type, record_id, kind, text, active_until, via
     from (${sql.join(sources, sql` union all `)}) as warning
+  `;
+}
+
+/** A warning is active through the end of its `activeUntil` day in the agency's time zone. */
+function selectCarriedWarnings(
+  type: RecordType,
+  id: Expression<string>,
+  now: Date,
+): RawBuilder<CarriedWarning> {
+  return sql`
+    ${selectAllCarriedWarnings(type, id)}
     where active_until is null or active_until >= (
       select (${now.toISOString()}::timestamptz at time zone time_zone)::date from agency limit 1
     )

@@ -9,15 +9,13 @@ import {
 import { sql } from 'kysely';
 import type { Database } from '../../database/schema';
 import { selectRecords, toReferenceKey } from '../queries';
+import { restrictToWarnedRecords } from '../warnedRecords';
 import { getCarriedWarnings, selectWorstWarningKind, toBadges } from '../warnings';
 import type { Condition, SearchTier } from './conditions';
 import { generateIncidentTiers } from './incidentTiers';
 import { generatePersonTiers } from './personTiers';
 import { listPropertyTiers } from './propertyTiers';
 import { listVehicleTiers } from './vehicleTiers';
-
-/** Bounds the second read of a very broad search. Warrants and alerts each get this many rows. */
-const MAX_CUT_OFF_ROWS_PER_KIND = MAX_SEARCH_RESULT_COUNT / 2;
 
 type CandidateRow = SearchResult['record'] & { distance: number };
 
@@ -86,19 +84,19 @@ async function collectCandidates(
     const distances = [...candidates.values()]
       .filter((candidate) => candidate.tierIndex === tierIndex)
       .map((candidate) => candidate.distance);
-    const rowsPerKind = Math.min(limit, MAX_CUT_OFF_ROWS_PER_KIND);
     const worstKind = selectWorstWarningKind(query.type, sql.ref('candidate.id'), now);
     // Alerts are capped at half of the rows, so that one pass finds both and they displace no warrant.
     const warnedCandidates = sql`
       select id, distance from (
         select id, distance, kind,
           count(*) filter (where kind = 'alert') over (rows unbounded preceding) as alert_count
-        from (${tier.candidates}) as candidate, lateral (${worstKind}) as warning
+        from (${restrictToWarnedRecords(tier.candidates)}) as candidate,
+          lateral (${worstKind}) as warning
         where distance <= ${Math.max(...distances)}
       ) as warned
-      where kind = 'warrant' or alert_count <= ${rowsPerKind}
+      where kind = 'warrant' or alert_count <= ${limit}
     `;
-    await readTier({ ...tier, candidates: warnedCandidates }, 2 * rowsPerKind);
+    await readTier({ ...tier, candidates: warnedCandidates }, 2 * limit);
   }
 
   for await (const tier of getTiers(database, query)) {

@@ -70,6 +70,45 @@ test('more alerts than fit do not cut off a warrant', async ({ server, officer }
   expect(results[0]?.id).toBe('Z');
 });
 
+test('100 wanted persons among 400 matches fill the reply', async ({ server, officer }) => {
+  const persons = buildPersons(400, 'Smith');
+  const wantedIds = persons.slice(300).map(({ id }) => id);
+  const warnings = wantedIds.map((id) => buildWarning(['person', id]));
+  await server.link.sendChanges({ persons, warnings });
+
+  const { results } = await officer.searchRecords('person', { lastName: 'Smith' });
+
+  expect(results.map(({ id }) => id)).toEqual(wantedIds);
+});
+
+test('the limit does not cut off a wanted person who matches by an alias', async ({
+  server,
+  officer,
+}) => {
+  await server.link.sendChanges({
+    persons: [...buildPersons(300, 'Smith'), { id: 'Z', lastName: 'Vega', aliases: ['Zoe Smith'] }],
+    warnings: [buildWarning(['person', 'Z'])],
+  });
+
+  const { results } = await officer.searchRecords('person', { lastName: 'Smith' });
+
+  expect(results[0]?.id).toBe('Z');
+});
+
+test('the limit does not cut off property with an alert', async ({ server, officer }) => {
+  await server.link.sendChanges({
+    properties: Array.from({ length: 300 }, (_, index) => ({
+      id: `X${100 + index}`,
+      description: 'Black bicycle',
+    })),
+    warnings: [buildWarning(['property', 'X399'], { kind: 'alert' })],
+  });
+
+  const { results } = await officer.searchRecords('property', { description: 'bicycle' });
+
+  expect(results[0]?.id).toBe('X399');
+});
+
 test('the limit does not cut off the vehicle of a wanted owner', async ({ server, officer }) => {
   await server.link.sendChanges({
     vehicles: Array.from({ length: 300 }, (_, index) => ({

@@ -1,0 +1,93 @@
+import type { LinkChanges } from '@watchlamp/contract/link/changes';
+import { lockCallWarnings } from '@watchlamp/server/board/boardLock';
+import { WARNED_RECORDS_SQL } from '@watchlamp/server/database/migrations/008-warned-records';
+import fc from 'fast-check';
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { buildInvolvement, buildWarning } from '../../support/recordItems';
+import { test } from '../../support/serverTest';
+import { readWarnedCopies } from '../../support/warnedCopies';
+
+// Every list shares these ids, because an id is unique only within its type.
+const id = fc.constantFrom('1', '2');
+const type = fc.constantFrom('person', 'person', 'vehicle', 'property', 'incident');
+const name = fc.constantFrom('Smith', 'Garcia-Lopez');
+const generateItems = (fields) =>
+  fc.array(fc.record({ id, ...fields }, { noNullPrototype: true }), { maxLength: 2 });
+const changesArbitrary = fc.record(
+  {
+    persons: generateItems({ lastName: name }),
+    vehicles: generateItems({ plate: fc.constantFrom('ABC123', 'XYZ789') }),
+    properties: generateItems({ description: name }),
+    warnings: generateItems({
+      recordType: type,
+      recordId: id,
+      kind: fc.constant('warrant'),
+      text: name,
+    }),
+    involvements: generateItems({ fromType: type, fromId: id, toType: type, toId: id, role: name }),
+    removed: generateItems({
+      list: fc.constantFrom('persons', 'vehicles', 'properties', 'warnings', 'involvements'),
+    }),
+  },
+  { requiredKeys: [] },
+);
+
+const WANTED_OWNER = {
+  persons: [{ id: 'P1', lastName: 'Garcia-Lopez' }],
+  vehicles: [{ id: 'V1', plate: 'ABC123' }],
+  properties: [{ id: 'X1', description: 'Pistol' }],
+  involvements: [
+    buildInvolvement(['person', 'P1'], 'Owner', ['vehicle', 'V1']),
+    buildInvolvement(['property', 'X1'], 'Owner', ['person', 'P1']),
+  ],
+  warnings: [buildWarning(['person', 'P1'])],
+};
+
+test('the copies hold exactly the warned rows after any sequence of changes', async ({
+  server,
+}) => {
+  for (const changes of fc.sample(changesArbitrary, { numRuns: 200, seed: 1 })) {
+    await server.link.sendChanges(changes as LinkChanges);
+
+    const { copiedRows, expectedRows } = await readWarnedCopies(server.database);
+    expect(copiedRows, JSON.stringify(changes)).toEqual(expectedRows);
+  }
+});
+
+test('records and their warning are copied when they arrive concurrently', async ({ server }) => {
+  const requests = await server.database.transaction().execute(async (transaction) => {
+    await lockCallWarnings(transaction);
+    const pendingRequests = Object.entries(WANTED_OWNER).map(([list, items]) =>
+      server.link.sendChanges({ [list]: items }),
+    );
+    // Each request has now written its rows, and none has committed.
+    const waitingLocks = sql`
+      select from pg_locks join pg_database on pg_database.oid = database
+      where datname = current_database() and locktype = 'advisory' and not granted`;
+    await expect
+      .poll(async () => (await waitingLocks.execute(transaction)).rows)
+      .toHaveLength(pendingRequests.length);
+    return pendingRequests;
+  });
+  await Promise.all(requests);
+
+  const { copiedRows, expectedRows } = await readWarnedCopies(server.database);
+  expect(copiedRows).toEqual(expectedRows);
+});
+
+test('the migration copies the warned rows that are already stored', async ({ server }) => {
+  await server.link.sendChanges(WANTED_OWNER);
+  await server.link.sendChanges({
+    persons: [{ id: 'P2', lastName: 'Smith' }],
+    involvements: [buildInvolvement(['person', 'P1'], 'Parent of', ['person', 'P2'])],
+  });
+  await sql`
+    drop table warned_persons, warned_alternate_names, warned_vehicles, warned_properties
+  `.execute(server.database);
+
+  await sql.raw(WARNED_RECORDS_SQL).execute(server.database);
+
+  const { copiedRows, expectedRows } = await readWarnedCopies(server.database);
+  expect(copiedRows).toEqual(expectedRows);
+});
