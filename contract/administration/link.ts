@@ -24,6 +24,8 @@ export type LinkRefusal = z.infer<typeof linkRefusalSchema>;
 export const linkStatusSchema = z.object({
   lastHeardAt: z.string().nullable(),
   isConnected: z.boolean(),
+  /** How long after their own times recent statuses arrived. Null where that is within the usual. */
+  lagSeconds: z.int().nullable(),
   release: z.string().nullable(),
   minimumRelease: z.string(),
   mobileLicensed: z.boolean(),

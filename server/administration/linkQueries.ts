@@ -2,6 +2,7 @@ import type { LinkRefusal, LinkStatus } from '@watchlamp/contract/administration
 import { LINK_SILENCE_TIMEOUT_MS } from '@watchlamp/contract/events';
 import { sql } from 'kysely';
 import { getServerInfo } from '../agency/queries';
+import { findUnusualLagSeconds } from '../board/callFacts';
 import type { Database, Transaction } from '../database/schema';
 import { RequestError } from '../http/requestError';
 import { getLinkLastHeardAt } from '../link/keys';
@@ -34,6 +35,7 @@ export async function getLinkStatus(database: Database, now: Date): Promise<Link
     lastHeardAt,
     isConnected:
       lastHeardAt !== null && now.getTime() - Date.parse(lastHeardAt) < LINK_SILENCE_TIMEOUT_MS,
+    lagSeconds: await findUnusualLagSeconds(database, now),
     release,
     minimumRelease,
     mobileLicensed,

@@ -6,6 +6,7 @@ import { BOARD_SQL } from './migrations/004-board';
 import { RECORDS_SQL } from './migrations/005-records';
 import { ATTACHMENTS_SQL } from './migrations/006-attachments';
 import { IMPORTS_SQL } from './migrations/007-imports';
+import { DISPATCH_CLOCK_SQL } from './migrations/010-dispatch-clock';
 import type { Database } from './schema';
 
 function createMigration(statements: string): Migration {
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-records': createMigration(RECORDS_SQL),
   '006-attachments': createMigration(ATTACHMENTS_SQL),
   '007-imports': createMigration(IMPORTS_SQL),
+  '010-dispatch-clock': createMigration(DISPATCH_CLOCK_SQL),
 };
 
 /** Kysely migrates in one transaction under an advisory lock, so nodes may start concurrently. */

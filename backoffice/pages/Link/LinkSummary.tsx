@@ -37,6 +37,22 @@ function ConnectionState({ status }: { status: LinkStatus }): ReactNode {
   );
 }
 
+function LagAlert({ lagSeconds }: { lagSeconds: number }): ReactNode {
+  const duration = `about ${Math.round(Math.abs(lagSeconds) / 60)} min`;
+  return (
+    <Alert
+      color="yellow"
+      title={`Dispatch’s times are ${duration} ${lagSeconds > 0 ? 'behind' : 'ahead'}`}
+      icon={<TriangleAlert size={ICON_SIZE.medium} />}
+    >
+      {lagSeconds > 0
+        ? 'A clock is wrong, or the link is delayed. Timers expire early, and a status can be ignored as older than an officer’s.'
+        : 'A clock is wrong, so timers expire late.'}{' '}
+      Check the clock and time zone of the agency’s system and of this server.
+    </Alert>
+  );
+}
+
 export function LinkSummary({ status }: { status: LinkStatus }): ReactNode {
   const formatTime = useTimeFormatter('medium');
   const unsupportedReason = findUnsupportedReason(status);
@@ -60,6 +76,7 @@ export function LinkSummary({ status }: { status: LinkStatus }): ReactNode {
           </div>
         ))}
       </SimpleGrid>
+      {status.lagSeconds !== null && <LagAlert lagSeconds={status.lagSeconds} />}
       {unsupportedReason && (
         <Alert
           color="yellow"

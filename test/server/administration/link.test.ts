@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { buildCall } from '../../support/linkItems';
+import { buildAssignment, buildCall } from '../../support/linkItems';
 import { test } from './administratorTest';
 
 test('a new key works until it is revoked', async ({ server, administrator }) => {
@@ -38,3 +38,18 @@ test('a refused link request is listed with its cause', async ({ server, adminis
     },
   ]);
 });
+
+test.for([
+  ['behind', 600, expect.closeTo(600, -2)],
+  ['ahead', -600, expect.closeTo(-600, -2)],
+  ['right', 0, null],
+] as const)(
+  'the status gives the lag of a dispatch clock that is %s',
+  async ([, lagSeconds, expected], { server, administrator }) => {
+    const at = new Date(Date.now() - lagSeconds * 1000).toISOString();
+
+    await server.link.sendChanges({ assignments: [buildAssignment('c1', 'U12', { at })] });
+
+    expect((await administrator.get('/admin/api/link')).body.lagSeconds).toEqual(expected);
+  },
+);
