@@ -31,11 +31,48 @@ export function countLinkItems(body: unknown): number {
   return lists.reduce((itemCount, list) => itemCount + list.length, 0);
 }
 
+/** The field that a removal's `id` names, where that is not `id`. */
+export const LINK_KEY_FIELDS: Partial<Record<LinkListName, string>> = {
+  dispositions: 'code',
+  reports: 'number',
+  callerLocations: 'callId',
+};
+
 /** Strict, because ignoring a misspelled list name would silently drop its warrants or calls. */
-export const linkChangesSchema = z
+const linkListsSchema = z
   .strictObject({ system: systemItemSchema, ...listSchemas, removed: z.array(removalSchema) })
   .partial();
-export type LinkChanges = z.infer<typeof linkChangesSchema>;
+export type LinkChanges = z.infer<typeof linkListsSchema>;
+
+/**
+ * The lists of a request have no order. Either guess at one would be silently wrong for some
+ * sender, losing a reissued warrant or keeping a recalled one.
+ */
+function checkRemovalOrder(changes: LinkChanges, context: z.RefinementCtx): void {
+  const removalIndexes = new Map<string, number>();
+  changes.removed?.forEach(({ list, id, updatedAt }, index) => {
+    if (!updatedAt) removalIndexes.set(`${list} ${id}`, index);
+  });
+  if (removalIndexes.size === 0) return;
+
+  for (const list of linkListNameSchema.options) {
+    changes[list]?.forEach((item: Record<string, unknown>, index) => {
+      const removalIndex = removalIndexes.get(
+        `${list} ${String(item[LINK_KEY_FIELDS[list] ?? 'id'])}`,
+      );
+      if (removalIndex === undefined || item.updatedAt) return;
+      context.addIssue({
+        code: 'custom',
+        path: [list, index, 'updatedAt'],
+        message:
+          `removed[${removalIndex}] removes this item, and neither has updatedAt to show which is ` +
+          'later. Send only the later one, or give both an updatedAt',
+      });
+    });
+  }
+}
+
+export const linkChangesSchema = linkListsSchema.superRefine(checkRemovalOrder);
 
 /** `unchanged` includes items that were ignored for being older than the stored data. */
 export const changeCountsSchema = z.object({

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@watchlamp/contract/import';
-import { linkItemSchemas } from '@watchlamp/contract/link/changes';
+import { LINK_KEY_FIELDS, linkItemSchemas } from '@watchlamp/contract/link/changes';
 import { userIdSchema, userProfileSchema } from '@watchlamp/contract/users';
 import type { z } from 'zod';
 import {
@@ -57,7 +57,7 @@ function defineLinkKind(
   return {
     schema: linkItemSchemas[kind],
     fields: [...fields, UPDATED_AT_FIELD],
-    keyFields: ['id'],
+    keyFields: [LINK_KEY_FIELDS[kind] ?? 'id'],
     tableName: kind,
     batching,
     ...overrides,
@@ -73,15 +73,13 @@ export const KIND_DEFINITIONS: Record<ImportKind, KindDefinition> = {
   vehicles: defineLinkKind('vehicles', VEHICLE_FIELDS, RECORD_BATCHING),
   properties: defineLinkKind('properties', PROPERTY_FIELDS, RECORD_BATCHING),
   incidents: defineLinkKind('incidents', INCIDENT_FIELDS, RECORD_BATCHING),
-  reports: defineLinkKind('reports', REPORT_FIELDS, RECORD_BATCHING, { keyFields: ['number'] }),
+  reports: defineLinkKind('reports', REPORT_FIELDS, RECORD_BATCHING),
   warnings: defineLinkKind('warnings', WARNING_FIELDS, RECORD_BATCHING),
   involvements: defineLinkKind('involvements', INVOLVEMENT_FIELDS, RECORD_BATCHING),
   hazards: defineLinkKind('hazards', HAZARD_FIELDS, DISPATCH_BATCHING),
   zones: defineLinkKind('zones', ZONE_FIELDS, DISPATCH_BATCHING),
   units: defineLinkKind('units', UNIT_FIELDS, DISPATCH_BATCHING),
-  dispositions: defineLinkKind('dispositions', DISPOSITION_FIELDS, DISPATCH_BATCHING, {
-    keyFields: ['code'],
-  }),
+  dispositions: defineLinkKind('dispositions', DISPOSITION_FIELDS, DISPATCH_BATCHING),
   calls: defineLinkKind('calls', CALL_FIELDS, DISPATCH_BATCHING),
   assignments: defineLinkKind('assignments', ASSIGNMENT_FIELDS, DISPATCH_BATCHING, {
     keyFields: ['callId', 'unitId', 'status', 'at'],
@@ -91,9 +89,7 @@ export const KIND_DEFINITIONS: Record<ImportKind, KindDefinition> = {
     tableName: 'callComments',
   }),
   stateReturns: defineLinkKind('stateReturns', STATE_RETURN_FIELDS, DISPATCH_BATCHING),
-  callerLocations: defineLinkKind('callerLocations', CALLER_LOCATION_FIELDS, DISPATCH_BATCHING, {
-    keyFields: ['callId'],
-  }),
+  callerLocations: defineLinkKind('callerLocations', CALLER_LOCATION_FIELDS, DISPATCH_BATCHING),
   users: {
     schema: importedUserSchema,
     fields: USER_FIELDS,

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { buildWarning } from '../../support/recordItems';
 import { test } from '../../support/serverTest';
 
 const FIRST = '2020-01-01T10:00:00Z';
@@ -87,6 +88,48 @@ test('a newer item restores a removed one', async ({ server }) => {
   await upsertLabel(server, 'new', SECOND);
 
   expect(await getLabel(server)).toBe('new');
+});
+
+test('an item and its removal in one request are refused without updatedAt', async ({ server }) => {
+  const warrant = buildWarning(['person', 'P1']);
+
+  const reply = await server.createClient(server.linkKey).post('/link/changes', {
+    removed: [{ list: 'warnings', id: warrant.id }],
+    warnings: [{ ...warrant, id: 'other' }, warrant],
+  });
+
+  expect(reply.status).toBe(400);
+  expect(reply.body.error.message).toMatch(/^warnings\[1\]\.updatedAt: removed\[0\] /);
+});
+
+test('a list with another key field is refused likewise', async ({ server }) => {
+  const sending = server.link.sendChanges({
+    dispositions: [{ code: 'ARR', label: 'new' }],
+    removed: [{ list: 'dispositions', id: 'ARR' }],
+  });
+
+  await expect(sending).rejects.toThrow('dispositions[0].updatedAt');
+});
+
+test('a removal of the same id from another list is accepted', async ({ server }) => {
+  await server.link.sendChanges({
+    dispositions: [{ code: 'ARR', label: 'new' }],
+    removed: [{ list: 'zones', id: 'ARR' }],
+  });
+
+  expect(await getLabel(server)).toBe('new');
+});
+
+test.for([
+  [FIRST, 'new'],
+  [THIRD, undefined],
+])('updatedAt orders an item and its removal at %s', async ([updatedAt, expected], { server }) => {
+  await server.link.sendChanges({
+    dispositions: [{ code: 'ARR', label: 'new', updatedAt: SECOND }],
+    removed: [{ list: 'dispositions', id: 'ARR', updatedAt }],
+  });
+
+  expect(await getLabel(server)).toBe(expected);
 });
 
 test('an older system report is ignored', async ({ server }) => {
