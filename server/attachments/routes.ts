@@ -1,6 +1,11 @@
-import { attachmentIdSchema, attachmentSchema } from '@watchlamp/contract/attachments';
+import {
+  attachmentIdSchema,
+  attachmentSchema,
+  uploadFieldsSchema,
+} from '@watchlamp/contract/attachments';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { describeMultipartBody } from '../http/openApi';
 import { defineRoute, type Route } from '../http/route';
 import { addAttachment } from './actions';
 import {
@@ -25,6 +30,7 @@ export function createAttachmentRoutes(context: ServerContext): Route[] {
       permission: 'attach',
       audit: 'attachment.add',
       reply: attachmentSchema,
+      fastifyOptions: describeMultipartBody(uploadFieldsSchema.shape),
       async handle({ caller, request, writeAudit }) {
         try {
           const upload = await readUpload(request);

@@ -49,6 +49,24 @@ function removeRedundantConstraints({
   if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) delete jsonSchema.maximum;
 }
 
+const transformRoute = createJsonSchemaTransform({
+  zodToJsonConfig: { override: removeRedundantConstraints },
+});
+
+/** Documents a body that the handler streams, which Fastify therefore must not validate. */
+export function describeMultipartBody(fields: z.ZodRawShape = {}): Route['fastifyOptions'] {
+  const multipartSchema = {
+    consumes: ['multipart/form-data'],
+    body: z.object({ ...fields, file: z.file().describe('Must be the last part') }),
+  };
+  return {
+    config: {
+      swaggerTransform: (route) =>
+        transformRoute({ ...route, schema: { ...route.schema, ...multipartSchema } }),
+    },
+  };
+}
+
 /** Serves the reference page at /docs and the OpenAPI document at /docs/json. */
 export async function registerOpenApi(server: FastifyInstance): Promise<void> {
   await server.register(fastifySwagger, {
@@ -63,9 +81,7 @@ export async function registerOpenApi(server: FastifyInstance): Promise<void> {
         },
       },
     },
-    transform: createJsonSchemaTransform({
-      zodToJsonConfig: { override: removeRedundantConstraints },
-    }),
+    transform: transformRoute,
   });
   await server.register(fastifySwaggerUi, {
     routePrefix: '/docs',

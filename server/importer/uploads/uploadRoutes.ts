@@ -9,6 +9,7 @@ import {
 } from '@watchlamp/contract/import';
 import { emptyReplySchema } from '@watchlamp/contract/primitives';
 import type { ServerContext } from '../../context';
+import { describeMultipartBody } from '../../http/openApi';
 import { defineRoute, type Route } from '../../http/route';
 import { getAuditSubject } from '../auditSubject';
 import { addUpload, deleteUpload, planUpload } from './actions';
@@ -27,6 +28,7 @@ export function createUploadRoutes(context: ServerContext): Route[] {
       audit: 'import.upload',
       query: importUploadQuerySchema,
       reply: importUploadSchema,
+      fastifyOptions: describeMultipartBody(),
       async handle({ query: { kind }, caller, request, now, writeAudit }) {
         const id = randomUUID();
         try {

@@ -24,3 +24,15 @@ test('the OpenAPI document describes the link’s lists from the contract', asyn
   expect(Object.keys(properties)).toEqual(Object.keys(linkChangesSchema.shape));
   expect(properties.calls.items.properties.priority).toMatchObject({ minimum: 1, maximum: 5 });
 });
+
+test.for([
+  ['/attachments', ['targetType', 'targetId', 'id', 'description', 'fileName', 'file']],
+  ['/admin/api/imports', ['file']],
+] as const)('the OpenAPI document has the parts of POST %s', async ([path, parts], { server }) => {
+  const { requestBody } = (await getPaths(server))[path].post;
+
+  const { properties } = requestBody.content['multipart/form-data'].schema;
+
+  expect(Object.keys(properties)).toEqual(parts);
+  expect(properties.file).toMatchObject({ type: 'string', format: 'binary' });
+});
