@@ -42,9 +42,17 @@ function isLater(instant: string | null, other: string | null): boolean {
   return instant !== null && (other === null || instant > other);
 }
 
+/** A dispatch ends a run of out-of-service reports, which `serviceChangedAt` does not reflect. */
+function getOutOfServiceStart(source: UnitSource): string | null {
+  const { previous, serviceChangedAt, lastAssignedAt } = source;
+  if (isLater(serviceChangedAt, lastAssignedAt)) return serviceChangedAt;
+  const previousStart = previous?.status === 'outofservice' ? previous.statusChangedAt : null;
+  return isLater(previousStart, lastAssignedAt) ? previousStart : source.outOfServiceAt;
+}
+
 /** Returns null for a unit that was removed or never reported. */
 export function deriveUnit(source: UnitSource, timers: StatusTimers): Unit | null {
-  const { id, rosterZoneId, lastAssignedAt, lastReleasedAt, serviceChangedAt } = source;
+  const { id, rosterZoneId, lastAssignedAt, lastReleasedAt } = source;
   const zoneId = rosterZoneId ?? source.firstCallZoneId ?? '';
 
   const [current] = source.openAssignments?.toSorted(compareAssignments) ?? [];
@@ -54,14 +62,16 @@ export function deriveUnit(source: UnitSource, timers: StatusTimers): Unit | nul
     return { id, zoneId, status, statusChangedAt, timerMinutes, checkedInAt, currentCallId };
   }
 
+  // Dispatching a unit puts it back in service.
+  const status = isLater(source.outOfServiceAt, lastAssignedAt) ? 'outofservice' : 'available';
+  const serviceChangedAt =
+    status === 'outofservice' ? getOutOfServiceStart(source) : source.serviceChangedAt;
   const isListed = rosterZoneId !== null || isLater(lastAssignedAt, source.removedAt);
   const statusChangedAt = isLater(serviceChangedAt, lastReleasedAt)
     ? serviceChangedAt
     : (lastReleasedAt ?? source.firstReportedAt);
   if (!isListed || statusChangedAt === null) return null;
 
-  // Dispatching a unit puts it back in service.
-  const status = isLater(source.outOfServiceAt, lastAssignedAt) ? 'outofservice' : 'available';
   return {
     id,
     zoneId,

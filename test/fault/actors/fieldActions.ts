@@ -74,8 +74,21 @@ export async function sendCheckIn(officer: Officer, ledger: Ledger) {
   ledger.confirmAction({ kind: 'checkIn', unitId: unit.id, at: String(unit.checkedInAt) });
 }
 
-/** Not in the ledger: the reply does not tell a change from a repeat, or from dispatch's doing. */
-export async function sendUnitStatus(officer: Officer, status: 'available' | 'outofservice') {
+export async function sendUnitStatus(
+  officer: Officer,
+  ledger: Ledger,
+  status: 'available' | 'outofservice',
+) {
   const { api } = officer.getApp().getRuntime();
-  await api.sendRequest(unitSchema, { method: 'POST', url: '/me/unit/status', data: { status } });
+  const unit = await api.sendRequest(unitSchema, {
+    method: 'POST',
+    url: '/me/unit/status',
+    data: { status },
+  });
+  ledger.unitStatuses.push({
+    kind: 'unitStatus',
+    unitId: unit.id,
+    status,
+    at: unit.statusChangedAt,
+  });
 }

@@ -104,7 +104,7 @@ export function createOfficerWorkload(run: RunContext, officer: Officer, ledger:
     unitStatus() {
       const unit = findLiveUnit();
       if (!unit || unit.currentCallId) return false;
-      return sendUnitStatus(officer, random.drawItem(['available', 'outofservice']));
+      return sendUnitStatus(officer, ledger, random.drawItem(['available', 'outofservice']));
     },
     acknowledge({ assignmentAlerts }) {
       const [call] = assignmentAlerts.store.getState().calls;

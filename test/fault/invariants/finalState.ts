@@ -16,6 +16,7 @@ async function readStoredRows(transaction: Transaction) {
     comments: await transaction.selectFrom('callComments').selectAll().execute(),
     attachments: await transaction.selectFrom('attachments').selectAll().execute(),
     callFacts: await transaction.selectFrom('callFacts').selectAll().execute(),
+    unitFacts: await transaction.selectFrom('unitFacts').selectAll().execute(),
     calls: await transaction.selectFrom('publishedCalls').select('call').execute(),
     auditEntries: await transaction.selectFrom('auditLog').selectAll().execute(),
   };
@@ -27,11 +28,20 @@ function assertActionsStored(actions: FieldAction[], stored: StoredRows) {
     ...stored.comments.map((row) => ({ ...row, kind: 'comment', userId: row.authorId })),
     ...stored.attachments.map((row) => ({ ...row, kind: 'attachment', userId: row.createdBy })),
     ...stored.callFacts.map((row) => ({ ...row, kind: 'status', status: row.kind })),
+    ...stored.unitFacts.map((row) => ({ ...row, kind: 'unitStatus', status: row.kind })),
   ].map(getActionKey);
   const expectedKeys = actions
-    .filter(({ kind }) => ['comment', 'attachment', 'status'].includes(kind))
+    .filter(({ kind }) => ['comment', 'attachment', 'status', 'unitStatus'].includes(kind))
     .map(getActionKey);
   assertEachOnce(expectedKeys, storedKeys, 'Each comment, file and status must be stored once');
+}
+
+/** Dispatch reports no service status, so one that no release or roster began is an officer's. */
+function listConfirmedServiceKeys({ ledger }: System, { callFacts, unitFacts }: StoredRows) {
+  const releases = callFacts.filter(({ kind }) => kind === 'available' || kind === 'cleared');
+  const rosterEntries = unitFacts.filter(({ kind }) => kind === 'listed');
+  const otherTimes = new Set([...releases, ...rosterEntries].map(({ at }) => at));
+  return ledger.unitStatuses.filter(({ at }) => !otherTimes.has(at)).map(getActionKey);
 }
 
 function assertActionsAudited(actions: FieldAction[], { auditEntries }: StoredRows) {
@@ -96,7 +106,7 @@ export async function assertFinalState(system: System) {
 
   const actionKeys = actions.map(getActionKey);
   assertEachOnce(
-    ledger.confirmedKeys,
+    [...ledger.confirmedKeys, ...listConfirmedServiceKeys(system, stored)],
     actionKeys,
     'Each confirmed action must reach the link once',
   );

@@ -20,8 +20,11 @@ export function getActionKey(action: ActionFields) {
 /** What the app has confirmed to its users, recorded on their side of the network. */
 export function createLedger() {
   const confirmedKeys = new Set<string>();
+  /** Includes replies to repeats, whose `at` is that of whatever gave the unit the status. */
+  const unitStatuses: (ActionFields & { at: string })[] = [];
   return {
     confirmedKeys,
+    unitStatuses,
     confirmAction: (action: ActionFields) => void confirmedKeys.add(getActionKey(action)),
   };
 }

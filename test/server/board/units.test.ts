@@ -158,6 +158,29 @@ test('a unit dispatched while out of service is available afterward', async ({
   expect((await officer.getUnit())?.status).toBe('available');
 });
 
+test('out of service after a call dates from its first report since', async ({
+  server,
+  officer,
+}) => {
+  const reportOutOfService = (minute: number) =>
+    server.link.sendChanges({
+      units: [{ ...UNIT, inService: false, updatedAt: getMinute(minute) }],
+    });
+  await reportOutOfService(0);
+  await server.link.sendChanges({
+    calls: [CALL],
+    assignments: [buildStatus('dispatched', 1), buildStatus('available', 2)],
+  });
+
+  await reportOutOfService(10);
+  await reportOutOfService(20);
+
+  expect(await officer.getUnit()).toMatchObject({
+    status: 'outofservice',
+    statusChangedAt: getMinute(10),
+  });
+});
+
 test('out of service is refused on a call', async ({ server, officer }) => {
   await dispatchUnit(server);
 
