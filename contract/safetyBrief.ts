@@ -10,6 +10,11 @@ export const safetyBriefSchema = z.object({
       id: z.string(),
       address: z.string(),
       match: addressMatchSchema,
+      /**
+       * True where one of the two addresses omits a directional or the street type. It is not a
+       * value of `match`, because an app of release 1.0.0 rejects a reply with an unknown one.
+       */
+      isPossibleMatch: z.boolean().optional(),
       text: z.string(),
       activeUntil: z.string().nullable(),
     }),

@@ -3,9 +3,9 @@ import type { SafetyBrief } from '@watchlamp/contract/safetyBrief';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { getIncidentWarnings } from '../records/incidentWarnings';
+import { getCallHazards } from './callHazards';
 import { groupRows, matchAny } from './rowSets';
 
-const MAX_HAZARD_COUNT = 100;
 const MAX_EARLIER_CALL_COUNT = 10;
 
 type WithCallId<Entry> = Entry & { callId: string };
@@ -14,28 +14,6 @@ type EarlierCall = SafetyBrief['earlierCalls'][number];
 
 export function createEmptyBrief(): SafetyBrief {
   return { hazards: [], warnings: [], earlierCalls: [] };
-}
-
-async function listHazards(
-  database: Database,
-  callIds: string[],
-  today: string,
-): Promise<WithCallId<Hazard>[]> {
-  const { rows } = await sql<WithCallId<Hazard>>`
-    select calls.id as call_id, hazard.*
-    from calls, lateral (
-      select id, address,
-        case when apartment_key = calls.apartment_key then 'same' else 'building' end as match,
-        text, active_until
-      from hazards
-      where building_key = calls.building_key and (active_until is null or active_until >= ${today})
-      order by match desc, id
-      limit ${MAX_HAZARD_COUNT}
-    ) as hazard
-    where calls.id = ${matchAny(callIds)}
-    order by hazard.match desc, hazard.id
-  `.execute(database);
-  return rows;
 }
 
 /** Two limits, so that a busy building cannot displace the history of the apartment itself. */
@@ -71,20 +49,20 @@ function omitCallIds<Entry>(rows: WithCallId<Entry>[] = []): Omit<WithCallId<Ent
 /** Returns briefs by call id. `today` is the date of `now` in the agency's time zone. */
 export async function getSafetyBriefs(
   database: Database,
-  calls: { id: string; incidentId: string | null }[],
+  calls: { id: string; address: string; incidentId: string | null }[],
   { now, today }: { now: Date; today: string },
 ): Promise<Map<string, SafetyBrief>> {
   if (calls.length === 0) return new Map();
   const callIds = calls.map((call) => call.id);
   const incidentIds = calls.flatMap((call) => call.incidentId ?? []);
-  const hazards = groupRows(await listHazards(database, callIds, today), (row) => row.callId);
+  const hazards = await getCallHazards(database, calls, today);
   const earlierCalls = groupRows(await listEarlierCalls(database, callIds), (row) => row.callId);
   const warnings = await getIncidentWarnings(database, [...new Set(incidentIds)], now);
   return new Map(
     calls.map(({ id, incidentId }) => [
       id,
       {
-        hazards: omitCallIds(hazards.get(id)),
+        hazards: hazards.get(id) ?? [],
         warnings: incidentId ? (warnings.get(incidentId) ?? []) : [],
         earlierCalls: omitCallIds(earlierCalls.get(id)),
       },
@@ -92,13 +70,16 @@ export async function getSafetyBriefs(
   );
 }
 
+function getHazardBadge({ match, isPossibleMatch }: Hazard): Badge {
+  if (match === 'same') return { kind: 'alert' };
+  return { kind: 'alert', via: isPossibleMatch ? 'Possible match' : 'Same building' };
+}
+
 /** Returns distinct badges, warrants first. */
 export function getCallBadges({ warnings, hazards }: SafetyBrief): Badge[] {
   const badges: Badge[] = [
     ...warnings.map(({ kind, role }) => (role ? { kind, via: role } : { kind })),
-    ...hazards.map(({ match }): Badge =>
-      match === 'same' ? { kind: 'alert' } : { kind: 'alert', via: 'Same building' },
-    ),
+    ...hazards.map(getHazardBadge),
   ];
   return [...new Map(badges.map((badge) => [JSON.stringify(badge), badge])).values()];
 }

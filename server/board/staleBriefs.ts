@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { getIncidentWarnings } from '../records/incidentWarnings';
+import { getStemKey } from './addressStem';
 import { lockBoard, lockCallWarnings } from './boardLock';
 import { getBoardSettings } from './boardSettings';
 import { hashJson } from './deriveCall';
@@ -25,6 +26,23 @@ export async function findCallsWithStaleWarnings(database: Database, now: Date):
   return calls
     .filter((call) => hashJson(warnings.get(call.incidentId) ?? []) !== call.warningsHash)
     .map((call) => call.id);
+}
+
+/** Returns the building keys of the open calls that share a stem with one of `buildingKeys`. */
+export async function findMatchingCallBuildings(
+  database: Database,
+  buildingKeys: string[],
+): Promise<string[]> {
+  if (buildingKeys.length === 0) return [];
+  const stemKeys = new Set(buildingKeys.map(getStemKey));
+  const calls = await database
+    .selectFrom('publishedCalls')
+    .select('buildingKey')
+    .where('isOpen', '=', sql.lit(true))
+    .execute();
+  return calls
+    .flatMap(({ buildingKey }) => buildingKey ?? [])
+    .filter((buildingKey) => stemKeys.has(getStemKey(buildingKey)));
 }
 
 /** Returns the open calls in `buildingKeys` and in the old and new buildings of `callIds`. */

@@ -38,7 +38,13 @@ export interface BoardTables {
   fieldComments: { id: string; comment: CallComment };
   stateReturns: StateReturn & Updated;
   callerLocations: CallerLocation & Updated;
-  hazards: { id: string; address: string; text: string; activeUntil: string | null } & AddressKeys &
+  hazards: {
+    id: string;
+    address: string;
+    text: string;
+    activeUntil: string | null;
+    stemKey: string | null;
+  } & AddressKeys &
     Updated;
 
   // Derived tables: written only by publishChanges.

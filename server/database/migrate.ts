@@ -7,6 +7,7 @@ import { RECORDS_SQL } from './migrations/005-records';
 import { ATTACHMENTS_SQL } from './migrations/006-attachments';
 import { IMPORTS_SQL } from './migrations/007-imports';
 import { DISPATCH_CLOCK_SQL } from './migrations/010-dispatch-clock';
+import { addHazardStems } from './migrations/011-hazard-stems';
 import type { Database } from './schema';
 
 function createMigration(statements: string): Migration {
@@ -27,6 +28,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-attachments': createMigration(ATTACHMENTS_SQL),
   '007-imports': createMigration(IMPORTS_SQL),
   '010-dispatch-clock': createMigration(DISPATCH_CLOCK_SQL),
+  '011-hazard-stems': { up: addHazardStems },
 };
 
 /** Kysely migrates in one transaction under an advisory lock, so nodes may start concurrently. */

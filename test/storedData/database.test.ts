@@ -77,4 +77,14 @@ describe.for(listReleases())('the database of release %s', (release) => {
     const { body } = await server.createClient('officer').get('/calls/new');
     expect(body.call.badges).toMatchObject([{ kind: 'alert' }]);
   });
+
+  test('warns a new call that lacks the street type of a stored hazard', async () => {
+    const server = await openServerFixture(release);
+    const call = buildCall('new', { address: '88 Tern' });
+
+    await server.createClient('link').post('/link/changes', { calls: [call] });
+
+    const { body } = await server.createClient('officer').get('/calls/new');
+    expect(body.call.badges).toEqual([{ kind: 'alert', via: 'Possible match' }]);
+  });
 });

@@ -8,7 +8,11 @@ import { openRecord } from '../ui/navigation';
 import { formatBadge } from '../ui/WarningBadge';
 import { WarningRow } from '../ui/WarningRow';
 
-const HAZARD_LABELS = { same: 'Hazard at this address', building: 'Hazard in this building' };
+const HAZARD_LABELS = {
+  same: 'Hazard at this address',
+  building: 'Hazard in this building',
+  possible: 'Hazard: possible match',
+};
 
 export function SafetyBriefCard({ brief }: { brief: SafetyBrief }): ReactNode {
   const { warnings, hazards, earlierCalls } = brief;
@@ -24,11 +28,11 @@ export function SafetyBriefCard({ brief }: { brief: SafetyBrief }): ReactNode {
           onPress={() => openRecord(recordType, recordId)}
         />
       ))}
-      {hazards.map(({ id, match, address, text }) => (
+      {hazards.map(({ id, match, isPossibleMatch, address, text }) => (
         <WarningRow
           key={id}
           kind="alert"
-          label={HAZARD_LABELS[match]}
+          label={HAZARD_LABELS[isPossibleMatch ? 'possible' : match]}
           subject={match === 'building' ? address : undefined}
           text={text}
         />

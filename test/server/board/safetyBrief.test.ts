@@ -10,6 +10,7 @@ const INVOLVEMENT = buildInvolvement(['person', 'P1'], 'Suspect', ['incident', '
 const WARRANT = buildWarning(['person', 'P1']);
 const SUSPECT = { persons: [{ id: 'P1', lastName: 'Voss' }], involvements: [INVOLVEMENT] };
 const SUSPECT_BADGE = { kind: 'warrant', via: 'Suspect' };
+const POSSIBLE_BADGE = { kind: 'alert', via: 'Possible match' };
 
 test('a hazard at another spelling of the address marks the call', async ({ server, officer }) => {
   await server.link.sendChanges({ hazards: [HAZARD] });
@@ -37,6 +38,47 @@ test('a hazard moved to another address leaves the call', async ({ server, offic
   await server.link.sendChanges({ hazards: [{ ...HAZARD, address: '12 S Main St #4' }] });
 
   expect((await officer.getCall()).badges).toEqual([]);
+});
+
+test.for([
+  ['the call', '100 Main', '100 N Main St'],
+  ['the hazard', '100 N Main St', '100 Main'],
+])(
+  'a hazard is a possible match when %s lacks the directional and type',
+  async ([, callAddress, address], { server, officer }) => {
+    await server.link.sendChanges({ hazards: [{ ...HAZARD, address }] });
+
+    await server.link.sendChanges({ calls: [{ ...CALL, address: callAddress }] });
+
+    const { call, safetyBrief } = await officer.getDetail();
+    expect(call.badges).toEqual([POSSIBLE_BADGE]);
+    expect(safetyBrief.hazards).toMatchObject([{ address, isPossibleMatch: true }]);
+  },
+);
+
+test('a possible match reaches an open call, and leaves it', async ({ server, officer }) => {
+  await server.link.sendChanges({ calls: [APARTMENT_CALL] });
+
+  await server.link.sendChanges({ hazards: [{ ...HAZARD, address: '12 Main' }] });
+  expect((await officer.getCalls()).calls).toMatchObject([{ badges: [POSSIBLE_BADGE] }]);
+
+  await server.link.sendChanges({ removed: [{ list: 'hazards', id: HAZARD.id }] });
+  expect((await officer.getCalls()).calls).toMatchObject([{ badges: [] }]);
+});
+
+test('possible matches do not displace certain ones', async ({ server, officer }) => {
+  const possibleHazards = Array.from({ length: 100 }, (_, index) => ({
+    ...HAZARD,
+    id: `A${index}`,
+    address: '12 Main',
+  }));
+  const hazards = [...possibleHazards, { ...HAZARD, id: 'B', address: '12 N Main St' }, HAZARD];
+
+  await server.link.sendChanges({ hazards, calls: [APARTMENT_CALL] });
+
+  const hazardIds = (await officer.getDetail()).safetyBrief.hazards.map(({ id }) => id);
+  expect(hazardIds).toHaveLength(100);
+  expect(hazardIds.slice(0, 3)).toEqual(['H1', 'B', 'A0']);
 });
 
 test('unknown addresses do not match each other', async ({ server, officer }) => {
