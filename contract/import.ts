@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { changeCountsSchema } from './link/changes';
-import { createTextSchema, MAX_LABEL_LENGTH } from './primitives';
+import { createTextSchema, labelSchema, MAX_LABEL_LENGTH } from './primitives';
 
 export const MAX_IMPORT_UPLOAD_BYTES = 2 * 1024 ** 3;
 export const UPLOAD_TOO_LARGE_MESSAGE =
@@ -47,6 +47,14 @@ export const columnMappingSchema = z.record(
 );
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
 
+/** Values by field, each of which every row gets. */
+const fieldConstantsSchema = z.record(nameSchema, labelSchema);
+export type FieldConstants = z.infer<typeof fieldConstantsSchema>;
+
+/** Single-byte encodings, which a file does not name and a detector cannot reliably tell apart. */
+export const CODE_PAGES = ['windows-1252', 'windows-1250', 'mac-roman', 'cp437', 'cp850'] as const;
+export type CodePage = (typeof CODE_PAGES)[number];
+
 export const DATE_ORDERS = ['month-first', 'day-first'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
@@ -57,6 +65,11 @@ export type RepeatedHour = (typeof REPEATED_HOURS)[number];
 export const importOptionsSchema = z.object({
   /** A field that is absent here is matched by its header. */
   mapping: columnMappingSchema.default({}),
+  constants: fieldConstantsSchema.optional(),
+  /** Applies only to a file that is not Unicode. */
+  encoding: z.enum(CODE_PAGES).optional(),
+  /** Loads rows without `updatedAt` whose items were removed. Otherwise they are refused. */
+  restoreRemoved: z.boolean().optional(),
   dateOrder: z.enum(DATE_ORDERS).optional(),
   repeatedHour: z.enum(REPEATED_HOURS).optional(),
 });
@@ -110,6 +123,9 @@ export const importPreviewSchema = z.object({
       label: z.string(),
       isRequired: z.boolean(),
       columns: z.array(z.string()),
+      constant: z.string().nullable(),
+      /** The constants to offer. */
+      choices: z.array(z.string()),
       /** Why the import cannot start with this field's columns. */
       problem: z.string().nullable(),
     }),

@@ -1,16 +1,16 @@
 import { mkdir, stat } from 'node:fs/promises';
 import { basename, dirname, resolve } from 'node:path';
 import {
+  CODE_PAGES,
   DATE_ORDERS,
   IMPORT_KINDS,
   REPEATED_HOURS,
-  type DateOrder,
   type ImportKind,
-  type RepeatedHour,
+  type ImportOptions,
 } from '@watchlamp/contract/import';
 import { Argument, Option, type Command } from 'commander';
 import { COMMAND_ACTOR } from '../audit/auditLog';
-import { parseMapOptions } from '../importer/command/mapOption';
+import { parseMapOptions, parseSetOptions } from '../importer/command/mapOption';
 import { createRefusedRowsOutput } from '../importer/command/refusedRowsOutput';
 import {
   printColumnMatches,
@@ -25,11 +25,10 @@ import { runWithDatabase, type CommandContext } from './commandContext';
 /** Distinct from 1, which means that the import did not run to its end. */
 const ROWS_REFUSED_EXIT_CODE = 2;
 
-interface CommandOptions {
+interface CommandOptions extends Omit<ImportOptions, 'mapping' | 'constants'> {
   map?: string[];
+  set?: string[];
   dryRun?: boolean;
-  dateOrder?: DateOrder;
-  repeatedHour?: RepeatedHour;
   refusedDir?: string;
 }
 
@@ -50,15 +49,16 @@ async function importFile(
   context: CommandContext,
   kind: ImportKind,
   path: string,
-  { map = [], dryRun: isDryRun = false, dateOrder, repeatedHour, refusedDir }: CommandOptions,
+  { map = [], set = [], dryRun: isDryRun = false, refusedDir, ...options }: CommandOptions,
 ): Promise<void> {
   const mapping = parseMapOptions(kind, map);
+  const constants = parseSetOptions(kind, set);
   await assertRegularFile(path);
   const refusedDirectory = refusedDir ? resolveTypedPath(refusedDir) : dirname(path);
   if (refusedDir) await mkdir(refusedDirectory, { recursive: true });
   const refusedRowsOutput = createRefusedRowsOutput(basename(path), refusedDirectory);
 
-  const source = { kind, path, mapping, dateOrder, repeatedHour };
+  const source = { ...options, kind, path, mapping, constants };
   const plan = await planImport(context.database, source, context.clock.getNow());
   printColumnMatches(plan);
 
@@ -76,6 +76,10 @@ async function importFile(
   if (result.counts.refused > 0) process.exitCode = ROWS_REFUSED_EXIT_CODE;
 }
 
+function collectOption(option: string, earlierOptions: string[] = []): string[] {
+  return [...earlierOptions, option];
+}
+
 export function registerImportCommand(program: Command): void {
   program
     .command('import')
@@ -85,8 +89,17 @@ export function registerImportCommand(program: Command): void {
     .option(
       '--map <field=Column>',
       'read a field from a column, or from several joined with + (repeatable)',
-      (mapOption: string, earlierOptions: string[] = []) => [...earlierOptions, mapOption],
+      collectOption,
     )
+    .option(
+      '--set <field=value>',
+      'give a field one value in every row (repeatable)',
+      collectOption,
+    )
+    .addOption(
+      new Option('--encoding <name>', 'how to read a file that is not Unicode').choices(CODE_PAGES),
+    )
+    .option('--restore-removed', 'load rows whose items were removed, such as reissued warrants')
     .option('--dry-run', 'report what would change, and save nothing')
     .addOption(
       new Option('--date-order <order>', 'how to read a date such as 03/04/2026').choices(

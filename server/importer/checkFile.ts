@@ -1,6 +1,6 @@
+import { getFieldCells } from './columns/fieldCells';
 import { readDataRows } from './csv/openTable';
 import type { ImportPlan } from './importPlan';
-import { getFieldCells } from './rowConverter';
 import { createDateOrderCheck } from './values/dateOrderCheck';
 import { DATE_TYPES, joinDateCells } from './values/valueReaders';
 

@@ -16,15 +16,18 @@ export interface ImportPlan {
   table: CsvTable;
   matches: FieldMatch[];
   dateSettings: DateSettings;
+  restoreRemoved: boolean;
 }
 
 export async function planImport(
   database: Database,
-  { kind, path, mapping, dateOrder, repeatedHour }: ImportSource,
+  { kind, path, ...options }: ImportSource,
   now: Date,
 ): Promise<ImportPlan> {
+  const { mapping, encoding, dateOrder, repeatedHour, restoreRemoved = false } = options;
   const { timeZone } = await getAgencySettings(database);
-  const table = await openTable(path, createHeaderPredicate(kind, mapping));
-  const matches = matchColumns(kind, table, mapping);
-  return { kind, table, matches, dateSettings: { timeZone, now, dateOrder, repeatedHour } };
+  const table = await openTable(path, createHeaderPredicate(kind, mapping), encoding);
+  const matches = matchColumns(kind, table, options);
+  const dateSettings = { timeZone, now, dateOrder, repeatedHour };
+  return { kind, table, matches, dateSettings, restoreRemoved };
 }

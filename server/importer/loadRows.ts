@@ -4,6 +4,7 @@ import type { Database } from '../database/schema';
 import { formatRefusedRows, formatRefusedRowsHeader } from './csv/refusedRowsFile';
 import { KIND_DEFINITIONS } from './importKinds';
 import { readBatches, removeRepeatedKeys, type Batch } from './readBatches';
+import { refuseRemovedItems } from './removedItems';
 import { runWithRepeatedKeyFinder } from './repeatedKeys';
 import type { ImportRun } from './runImport';
 import { countUnlinkedItems } from './unlinkedItems';
@@ -60,10 +61,9 @@ export function loadRows(
 ): Promise<void> {
   const { keyFields, batching } = KIND_DEFINITIONS[run.plan.kind];
   return runWithRepeatedKeyFinder(database, async (findRepeatedKeys) => {
+    const source = refuseRemovedItems(readBatches(run.plan), database, run.plan);
     // The stream reads the next batch while the database looks for repeats in this one.
-    const batches: AsyncIterable<Batch> = Readable.from(readBatches(run.plan), {
-      highWaterMark: 1,
-    });
+    const batches: AsyncIterable<Batch> = Readable.from(source, { highWaterMark: 1 });
     const pendingWrites: Promise<void>[] = [];
     try {
       for await (const batch of removeRepeatedKeys(batches, keyFields, findRepeatedKeys)) {

@@ -1,5 +1,6 @@
 import { formatValidationError } from '@watchlamp/contract/errors';
-import type { FieldMatch } from './columns/matchColumns';
+import { getFieldCells } from './columns/fieldCells';
+import { isSupplied } from './columns/matchColumns';
 import type { CsvRow } from './csv/readRows';
 import { findShapeProblem } from './csv/rowShape';
 import { KIND_DEFINITIONS, type ImportItem } from './importKinds';
@@ -11,16 +12,17 @@ import { createValueReaders } from './values/valueReaders';
 const MAX_QUOTED_LENGTH = 60;
 /** An undecodable byte, or UTF-8 that was read as Windows-1252, as in "PeÃ±a". */
 const GARBLED_TEXT = /\uFFFD|[ÂÃ][\u00A1-\u00BF‘‰“œš]|â€/;
+/** A symbol or a capital where a word has an accented letter, as in "Mu¤oz" and "JosŽ". */
+const MISREAD_LETTER =
+  /[A-Za-zÀ-ž](?:[‚ƒˆ¤]|[„†‡‰‹˜¥¢£€¡¨¸³¹¿][A-Za-zÀ-ž]|[ŽŠŒŸ][a-z])|[a-z][ŽŠŒŸ]/;
+const ENCODING_HINT =
+  'if the file is Mac, DOS or Central European text, choose its encoding (--encoding) and import all of it again';
 
 export interface ConvertedRow {
   /** For a refused row, the values that could be read. */
   item: ImportItem;
   /** Null when the row is valid. */
   cause: string | null;
-}
-
-export function getFieldCells({ cells }: CsvRow, { columnIndexes }: FieldMatch): string[] {
-  return columnIndexes.map((index) => cells[index] ?? '');
 }
 
 function quoteCells(cells: string[]): string {
@@ -33,14 +35,12 @@ function quoteCells(cells: string[]): string {
 export function createRowConverter(plan: ImportPlan): (row: CsvRow) => ConvertedRow {
   const { schema } = KIND_DEFINITIONS[plan.kind];
   const readers = createValueReaders(createDateReader(plan.dateSettings));
-  const suppliedFields = plan.matches
-    .filter((match) => match.columnIndexes.length > 0)
-    .map((match) => ({
-      match,
-      name: match.field.name,
-      readValue: readers[match.field.type],
-      isNullable: schema.shape[match.field.name]?.safeParse(null).success,
-    }));
+  const suppliedFields = plan.matches.filter(isSupplied).map((match) => ({
+    match,
+    name: match.field.name,
+    readValue: readers[match.field.type],
+    isNullable: schema.shape[match.field.name]?.safeParse(null).success,
+  }));
 
   return (row) => {
     const shapeProblem = findShapeProblem(row, plan.table);
@@ -57,6 +57,8 @@ export function createRowConverter(plan: ImportPlan): (row: CsvRow) => Converted
         causes.push(`${name}: A value is required`);
       } else if (cells.some((cell) => GARBLED_TEXT.test(cell))) {
         causes.push(`${name}: ${quoteCells(cells)} lost a character to a wrong encoding`);
+      } else if (cells.some((cell) => MISREAD_LETTER.test(cell))) {
+        causes.push(`${name}: ${quoteCells(cells)} has a misread letter; ${ENCODING_HINT}`);
       } else {
         item[name] = value;
       }

@@ -51,10 +51,11 @@ export const PUBLIC_FILES: PublicFile[] = [
         occurred_at: row.date_time,
         type: row.call_type,
         address: joinParts(
-          row.address_number_primary,
+          row.address_road_intersecting ? '' : row.address_number_primary,
           row.address_dir_primary,
           row.address_road_primary,
           row.address_sfx_primary,
+          row.address_road_intersecting && `& ${row.address_road_intersecting}`,
         ),
       };
     },

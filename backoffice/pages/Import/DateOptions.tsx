@@ -1,7 +1,6 @@
-import { NativeSelect, SimpleGrid } from '@mantine/core';
+import { NativeSelect } from '@mantine/core';
 import { DATE_ORDERS, REPEATED_HOURS, type ImportOptions } from '@watchlamp/contract/import';
 import type { ReactNode } from 'react';
-import { FIELD_GRID_COLUMNS } from './ColumnSelectors';
 
 const DATE_ORDER_CHOICES = [
   { value: '', label: 'US order; stop if in doubt' },
@@ -23,7 +22,7 @@ interface DateOptionsProps {
 
 export function DateOptions({ options, hasTimes, onChange }: DateOptionsProps): ReactNode {
   return (
-    <SimpleGrid cols={FIELD_GRID_COLUMNS}>
+    <>
       <NativeSelect
         label="Date order"
         data={DATE_ORDER_CHOICES}
@@ -46,6 +45,6 @@ export function DateOptions({ options, hasTimes, onChange }: DateOptionsProps): 
           }
         />
       )}
-    </SimpleGrid>
+    </>
   );
 }

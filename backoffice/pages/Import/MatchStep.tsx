@@ -8,7 +8,7 @@ import { ErrorAlert } from '../../components/ui/ErrorAlert';
 import { QueryContent } from '../../components/ui/QueryContent';
 import { SectionCard } from '../../components/ui/SectionCard';
 import { ColumnSelectors } from './ColumnSelectors';
-import { DateOptions } from './DateOptions';
+import { FileOptions } from './FileOptions';
 import { PreviewTable } from './PreviewTable';
 
 interface MatchStepProps {
@@ -45,25 +45,11 @@ export function MatchStep({ upload, onStarted }: MatchStepProps): ReactNode {
       >
         <QueryContent query={query}>
           {(preview) => (
-            <>
-              <ColumnSelectors
-                preview={preview}
-                mapping={options.mapping}
-                onChange={(mapping) => setOptions({ ...options, mapping })}
-              />
-              {preview.hasDates && (
-                <>
-                  <Divider />
-                  <DateOptions
-                    options={options}
-                    hasTimes={preview.hasTimes}
-                    onChange={setOptions}
-                  />
-                </>
-              )}
-            </>
+            <ColumnSelectors preview={preview} options={options} onChange={setOptions} />
           )}
         </QueryContent>
+        <Divider my="md" />
+        <FileOptions options={options} preview={query.data} onChange={setOptions} />
       </SectionCard>
       {query.data && (
         <SectionCard title="Preview" description="The first rows, as they will be stored.">

@@ -16,7 +16,7 @@ export function PreviewTable({ preview }: { preview: ImportPreview }): ReactNode
       />
     );
   }
-  const fields = preview.fields.filter((field) => field.columns.length > 0);
+  const fields = preview.fields.filter((field) => field.columns.length > 0 || field.constant);
   return (
     <Table.ScrollContainer
       minWidth={0}

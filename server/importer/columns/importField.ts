@@ -30,6 +30,13 @@ export function defineField(
   };
 }
 
+/** The directional, name and type of an intersection's second street. */
+export const CROSS_STREET_HEADERS = [
+  ['cross street direction', 'cross street dir', 'address dir intersecting'],
+  ['cross street', 'cross street name', 'intersecting street', 'address road intersecting'],
+  ['cross street suffix', 'cross street type', 'address sfx intersecting'],
+];
+
 export const ADDRESS_FIELD = defineField(
   'address',
   'Address',
@@ -44,6 +51,7 @@ export const ADDRESS_FIELD = defineField(
     joinAfter: [
       ['street suffix', 'street type', 'address sfx primary'],
       ['address 2', 'address line 2'],
+      ...CROSS_STREET_HEADERS,
     ],
   },
   { headers: ['location', 'incident location'], joinBefore: [['block']] },

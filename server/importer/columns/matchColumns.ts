@@ -1,9 +1,15 @@
-import type { ColumnMapping, ImportKind } from '@watchlamp/contract/import';
+import type { ColumnMapping, ImportKind, ImportOptions } from '@watchlamp/contract/import';
 import type { CsvTable } from '../csv/openTable';
 import { ImportError } from '../importError';
 import { KIND_DEFINITIONS } from '../importKinds';
-import { ADDRESS_FIELD, type HeaderRule, type ImportField } from './importField';
+import {
+  ADDRESS_FIELD,
+  CROSS_STREET_HEADERS,
+  type HeaderRule,
+  type ImportField,
+} from './importField';
 import { normalizeName } from './normalizeName';
+import { IMPLIED_CONSTANTS } from './recordFields';
 
 /** Open-data portals put a point, not an address, in a column named Location. */
 const COORDINATES = /^(?:POINT ?)?\(?-?\d+\.\d+[, ]+-?\d+\.\d+\)?$/;
@@ -15,9 +21,17 @@ export interface FieldMatch {
   columnIndexes: number[];
   /** The columns that match equally well, when no choice among them can be made. */
   ambiguousIndexes: number[];
+  /** The value of every row, for a field that has no column. */
+  constant?: string;
+  /** For an address, the offset in `columnIndexes` at which its cross street starts. */
+  crossStreetOffset?: number;
 }
 
 type ColumnChoice = Pick<FieldMatch, 'columnIndexes' | 'ambiguousIndexes'>;
+
+export function isSupplied({ columnIndexes, constant }: FieldMatch): boolean {
+  return columnIndexes.length > 0 || constant !== undefined;
+}
 
 function listRules(field: ImportField): HeaderRule[] {
   return [{ headers: [field.name] }, ...field.rules];
@@ -82,9 +96,9 @@ function matchByHeader(table: CsvTable, field: ImportField, isRequired: boolean)
   return filledChoice || (choices[0] ?? { columnIndexes: [], ambiguousIndexes: [] });
 }
 
-function assertKnownFields(kind: ImportKind, mapping: ColumnMapping): void {
+function assertKnownFields(kind: ImportKind, names: string[]): void {
   const fieldNames = KIND_DEFINITIONS[kind].fields.map((field) => field.name);
-  const unknownName = Object.keys(mapping).find((name) => !fieldNames.includes(name));
+  const unknownName = names.find((name) => !fieldNames.includes(name));
   if (unknownName === undefined) return;
   throw new ImportError(
     'unknown_field',
@@ -92,25 +106,50 @@ function assertKnownFields(kind: ImportKind, mapping: ColumnMapping): void {
   );
 }
 
-/** Returns a match for every field of `kind`. `mapping` overrides matching by header. */
+/** Completes the matches that depend on another field's columns, or on their own headers. */
+function addImpliedMatches(matches: FieldMatch[], { headers }: CsvTable): void {
+  const findMatch = (name: string): FieldMatch | undefined =>
+    matches.find(({ field }) => field.name === name);
+  const isUnmatched = (match: FieldMatch): boolean =>
+    !isSupplied(match) && match.ambiguousIndexes.length === 0;
+  const listHeaders = (match: FieldMatch | undefined): string[] =>
+    match?.columnIndexes.map((index) => headers[index] ?? '') ?? [];
+
+  const idMatch = findMatch('id');
+  if (idMatch && isUnmatched(idMatch))
+    idMatch.columnIndexes = findMatch('number')?.columnIndexes ?? [];
+
+  for (const implied of IMPLIED_CONSTANTS) {
+    const match = findMatch(implied.name);
+    const offsets = findIndexes(listHeaders(findMatch(implied.sourceName)), implied.headers);
+    if (match && isUnmatched(match) && offsets.length > 0) match.constant = implied.value;
+  }
+
+  const addressMatch = findMatch(ADDRESS_FIELD.name);
+  const [crossStreetOffset] = findIndexes(listHeaders(addressMatch), CROSS_STREET_HEADERS.flat());
+  if (addressMatch) addressMatch.crossStreetOffset = crossStreetOffset;
+}
+
+/** Returns a match for every field of `kind`. The options override matching by header. */
 export function matchColumns(
   kind: ImportKind,
   table: CsvTable,
-  mapping: ColumnMapping,
+  { mapping, constants = {} }: ImportOptions,
 ): FieldMatch[] {
-  assertKnownFields(kind, mapping);
+  assertKnownFields(kind, Object.keys({ ...mapping, ...constants }));
   const { fields, schema } = KIND_DEFINITIONS[kind];
   const matches = fields.map((field): FieldMatch => {
     const isRequired = schema.shape[field.name]?.safeParse(undefined).success === false;
     const columnIndexes = mapping[field.name]?.map((name) => findMappedColumn(table, name));
+    const constant = constants[field.name];
+    if (constant && columnIndexes?.length) {
+      const message = `${field.name} has both a column and a value for every row. Choose one.`;
+      throw new ImportError('conflicting_options', message);
+    }
+    if (constant) return { field, isRequired, constant, columnIndexes: [], ambiguousIndexes: [] };
     if (columnIndexes) return { field, isRequired, columnIndexes, ambiguousIndexes: [] };
     return { field, isRequired, ...matchByHeader(table, field, isRequired) };
   });
-
-  const idMatch = matches.find(({ field }) => field.name === 'id');
-  const numberMatch = matches.find(({ field }) => field.name === 'number');
-  if (numberMatch && idMatch?.columnIndexes.length === 0 && idMatch.ambiguousIndexes.length === 0) {
-    idMatch.columnIndexes = numberMatch.columnIndexes;
-  }
+  addImpliedMatches(matches, table);
   return matches;
 }

@@ -1,15 +1,18 @@
 import { ACTIVE_UNTIL_FIELD, ADDRESS_FIELD, defineField } from './importField';
 
 const RECORD_ID_HEADERS = ['record id', 'rec id', 'record number'];
+const PERSON_ID_HEADERS = [
+  'person id',
+  'person number',
+  'name id',
+  'name number',
+  'master name id',
+  'mni',
+];
+const VEHICLE_ID_HEADERS = ['vehicle id', 'vehicle number'];
 
 export const PERSON_FIELDS = [
-  defineField(
-    'id',
-    'ID',
-    'identifier',
-    ['person id', 'person number', 'name id', 'name number', 'master name id', 'mni'],
-    RECORD_ID_HEADERS,
-  ),
+  defineField('id', 'ID', 'identifier', PERSON_ID_HEADERS, RECORD_ID_HEADERS),
   defineField('lastName', 'Last name', 'surname', [
     'surname',
     'last',
@@ -52,7 +55,7 @@ export const PERSON_FIELDS = [
 ];
 
 export const VEHICLE_FIELDS = [
-  defineField('id', 'ID', 'identifier', ['vehicle id', 'vehicle number'], RECORD_ID_HEADERS),
+  defineField('id', 'ID', 'identifier', VEHICLE_ID_HEADERS, RECORD_ID_HEADERS),
   defineField(
     'plate',
     'Plate',
@@ -173,7 +176,13 @@ export const WARNING_FIELDS = [
     ['warning number', 'warrant number', 'alert number'],
   ),
   defineField('recordType', 'Record type', 'recordType', ['subject type']),
-  defineField('recordId', 'Record ID', 'identifier', ['subject id', 'record number']),
+  defineField(
+    'recordId',
+    'Record ID',
+    'identifier',
+    ['subject id', 'record number'],
+    [...PERSON_ID_HEADERS, ...VEHICLE_ID_HEADERS],
+  ),
   defineField(
     'kind',
     'Warrant or alert',
@@ -189,6 +198,13 @@ export const WARNING_FIELDS = [
     ['description', 'details', 'remarks', 'charge'],
   ),
   ACTIVE_UNTIL_FIELD,
+];
+
+/** A field `name` that has no column gets `value` where the column of `sourceName` has such a header. */
+export const IMPLIED_CONSTANTS = [
+  { name: 'kind', value: 'warrant', sourceName: 'id', headers: ['warrant id', 'warrant number'] },
+  { name: 'recordType', value: 'person', sourceName: 'recordId', headers: PERSON_ID_HEADERS },
+  { name: 'recordType', value: 'vehicle', sourceName: 'recordId', headers: VEHICLE_ID_HEADERS },
 ];
 
 export const INVOLVEMENT_FIELDS = [

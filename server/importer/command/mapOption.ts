@@ -1,18 +1,24 @@
-import type { ColumnMapping, ImportKind } from '@watchlamp/contract/import';
+import type { ColumnMapping, FieldConstants, ImportKind } from '@watchlamp/contract/import';
 import { normalizeName } from '../columns/normalizeName';
 import { KIND_DEFINITIONS } from '../importKinds';
 
+/** Splits `field=text`, and corrects the case and spacing of the field. Returns null without `=`. */
+function splitFieldOption(kind: ImportKind, option: string): [string, string] | null {
+  const [, typedField, text] = /^([^=]+)=(.*)$/s.exec(option) ?? [];
+  if (typedField === undefined || text === undefined) return null;
+  const field = KIND_DEFINITIONS[kind].fields.find(
+    ({ name }) => normalizeName(name) === normalizeName(typedField),
+  );
+  return [field?.name ?? typedField, text];
+}
+
 /** Parses `field=Column` and `field=Column+Column`. `\+` is a plus sign in a column's name. */
 export function parseMapOptions(kind: ImportKind, mapOptions: string[]): ColumnMapping {
-  const fieldNames = KIND_DEFINITIONS[kind].fields.map((field) => field.name);
   const columnsByField = new Map<string, string[]>();
   for (const mapOption of mapOptions) {
-    const [, typedField, columnList] = /^([^=]+)=(.*)$/s.exec(mapOption) ?? [];
-    if (typedField === undefined || columnList === undefined) {
-      throw new Error(`--map "${mapOption}" must have the form field=Column`);
-    }
-    const field =
-      fieldNames.find((name) => normalizeName(name) === normalizeName(typedField)) ?? typedField;
+    const parts = splitFieldOption(kind, mapOption);
+    if (!parts) throw new Error(`--map "${mapOption}" must have the form field=Column`);
+    const [field, columnList] = parts;
     if (columnsByField.has(field)) {
       throw new Error(`--map names ${field} twice. To join columns, use '${field}=First+Second'.`);
     }
@@ -23,4 +29,15 @@ export function parseMapOptions(kind: ImportKind, mapOptions: string[]): ColumnM
     );
   }
   return Object.fromEntries(columnsByField);
+}
+
+export function parseSetOptions(kind: ImportKind, setOptions: string[]): FieldConstants {
+  const valueByField = new Map<string, string>();
+  for (const setOption of setOptions) {
+    const [field, value] = splitFieldOption(kind, setOption.trim()) ?? [];
+    if (!field || !value) throw new Error(`--set "${setOption}" must have the form field=value`);
+    if (valueByField.has(field)) throw new Error(`--set names ${field} twice`);
+    valueByField.set(field, value.trim());
+  }
+  return Object.fromEntries(valueByField);
 }

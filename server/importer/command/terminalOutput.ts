@@ -1,5 +1,6 @@
 import type { ImportProgress } from '@watchlamp/contract/import';
 import cliProgress from 'cli-progress';
+import { isSupplied } from '../columns/matchColumns';
 import { getColumnNames } from '../columns/matchProblems';
 import type { ImportPlan } from '../importPlan';
 
@@ -33,18 +34,22 @@ export function startProgressBar(): ProgressBar {
 }
 
 export function printColumnMatches({ matches, table }: ImportPlan): void {
-  const suppliedMatches = matches.filter((match) => match.columnIndexes.length > 0);
+  const suppliedMatches = matches.filter(isSupplied);
   const nameWidth = Math.max(...suppliedMatches.map(({ field }) => field.name.length));
-  for (const { field, columnIndexes } of suppliedMatches) {
-    printLine(
-      `${field.name.padEnd(nameWidth)} <- ${getColumnNames(table, columnIndexes).join(' + ')}`,
-    );
+  for (const { field, columnIndexes, constant } of suppliedMatches) {
+    const source = constant
+      ? `"${constant}" in every row`
+      : getColumnNames(table, columnIndexes).join(' + ');
+    printLine(`${field.name.padEnd(nameWidth)} <- ${source}`);
   }
   const usedIndexes = suppliedMatches.flatMap((match) => match.columnIndexes);
   const unusedNames = table.columnNames.filter(
     (_name, index) => !usedIndexes.includes(index) && table.headers[index] !== '',
   );
   if (unusedNames.length > 0) printLine(`Columns not used: ${unusedNames.join(', ')}`);
+  if (table.source.encoding === 'windows-1252') {
+    printLine('Read as windows-1252. A Mac, DOS or Central European file needs --encoding.');
+  }
 }
 
 export function printResult(

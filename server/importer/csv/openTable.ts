@@ -1,4 +1,5 @@
 import { stat } from 'node:fs/promises';
+import type { CodePage } from '@watchlamp/contract/import';
 import { ImportError } from '../importError';
 import { detectEncoding } from './decodeFile';
 import { readRows, type CsvRow, type CsvSource, type RowChunk } from './readRows';
@@ -87,8 +88,12 @@ function restoreRefusedRow(row: CsvRow): CsvRow {
   return { ...row, cells: restoreRefusedCells(row.cells) };
 }
 
-export async function openTable(path: string, isKnownHeader: HeaderPredicate): Promise<CsvTable> {
-  const encoding = await detectEncoding(path);
+export async function openTable(
+  path: string,
+  isKnownHeader: HeaderPredicate,
+  codePage: CodePage | undefined,
+): Promise<CsvTable> {
+  const encoding = await detectEncoding(path, codePage);
   const candidates: HeaderCandidate[] = [];
   for (const delimiter of DELIMITERS) {
     const candidate = await findHeader({ path, encoding, delimiter, firstLine: 1 }, isKnownHeader);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database, Transaction } from '../../database/schema';
 import { RequestError } from '../../http/requestError';
+import { ImportError } from '../importError';
 import { planImport, type ImportPlan } from '../importPlan';
 import { createInitialProgress } from '../runImport';
 import { getUploadPaths } from './files';
@@ -17,6 +18,19 @@ export function planUpload(
 ): Promise<ImportPlan> {
   const path = getUploadPaths(config, id).source;
   return planImport(database, { ...options, kind, path }, clock.getNow());
+}
+
+/** Refuses a file that no option makes readable, such as a workbook. */
+export async function assertUploadReadable(
+  context: ServerContext,
+  upload: NewUpload,
+): Promise<void> {
+  try {
+    await planUpload(context, upload, { mapping: {} });
+  } catch (error) {
+    const needsEncoding = error instanceof ImportError && error.code === 'unsupported_encoding';
+    if (!needsEncoding) throw error;
+  }
 }
 
 export async function addUpload(

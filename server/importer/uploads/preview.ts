@@ -1,11 +1,13 @@
 import type { ImportPreview } from '@watchlamp/contract/import';
 import { DateTime } from 'luxon';
+import type { Database } from '../../database/schema';
 import type { ImportField } from '../columns/importField';
 import { describeMatchProblem, getColumnNames } from '../columns/matchProblems';
 import { isLayoutRow } from '../csv/rowShape';
 import type { ImportPlan } from '../importPlan';
+import { getRemovalCauses } from '../removedItems';
 import { createRowConverter } from '../rowConverter';
-import { DATE_TYPES } from '../values/valueReaders';
+import { CONSTANT_CHOICES, DATE_TYPES } from '../values/valueReaders';
 
 const PREVIEW_ROW_COUNT = 8;
 const MAX_PREVIEW_TEXT_LENGTH = 200;
@@ -22,10 +24,15 @@ function formatValue(value: unknown, field: ImportField, timeZone: string): stri
   return text.slice(0, MAX_PREVIEW_TEXT_LENGTH);
 }
 
-export function buildPreview(plan: ImportPlan): ImportPreview {
+export async function buildPreview(database: Database, plan: ImportPlan): Promise<ImportPreview> {
   const { table, matches, dateSettings } = plan;
   const dataRows = table.sampleRows.filter((row) => !isLayoutRow(row, table));
   const convertRow = createRowConverter(plan);
+  const rows = dataRows
+    .slice(0, PREVIEW_ROW_COUNT)
+    .map((row) => ({ line: row.line, ...convertRow(row) }));
+  const validRows = rows.filter(({ cause }) => !cause);
+  const removalCauses = await getRemovalCauses(database, plan, validRows);
   const types = matches.flatMap(({ field, columnIndexes }) =>
     columnIndexes.length > 0 ? [field.type] : [],
   );
@@ -41,15 +48,16 @@ export function buildPreview(plan: ImportPlan): ImportPreview {
       label: match.field.label,
       isRequired: match.isRequired,
       columns: getColumnNames(table, match.columnIndexes),
+      constant: match.constant ?? null,
+      choices: CONSTANT_CHOICES[match.field.type] ?? [],
       problem: describeMatchProblem(match, table),
     })),
-    rows: dataRows.slice(0, PREVIEW_ROW_COUNT).map((row) => {
-      const { item, cause } = convertRow(row);
+    rows: rows.map(({ line, item, cause }) => {
       const values = matches.map(
         ({ field }) =>
           [field.name, formatValue(item[field.name], field, dateSettings.timeZone)] as const,
       );
-      return { line: row.line, values: Object.fromEntries(values), cause };
+      return { line, values: Object.fromEntries(values), cause: removalCauses.get(line) ?? cause };
     }),
   };
 }

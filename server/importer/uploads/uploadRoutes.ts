@@ -12,7 +12,7 @@ import type { ServerContext } from '../../context';
 import { describeMultipartBody } from '../../http/openApi';
 import { defineRoute, type Route } from '../../http/route';
 import { getAuditSubject } from '../auditSubject';
-import { addUpload, deleteUpload, planUpload } from './actions';
+import { addUpload, assertUploadReadable, deleteUpload, planUpload } from './actions';
 import { deleteUploadFiles, getUploadPaths, saveUploadedFile } from './files';
 import { buildPreview } from './preview';
 import { getUpload, listUploads } from './queries';
@@ -34,8 +34,7 @@ export function createUploadRoutes(context: ServerContext): Route[] {
         try {
           const file = await saveUploadedFile(request, getUploadPaths(config, id));
           const upload = { id, kind, ...file, createdBy: caller.user.id };
-          // Refuses at once a file that has no readable header, such as a workbook.
-          await planUpload(context, upload, { mapping: {} });
+          await assertUploadReadable(context, upload);
           await database.transaction().execute(async (transaction) => {
             await addUpload(transaction, upload, now);
             await writeAudit(transaction, getAuditSubject(upload));
@@ -77,7 +76,7 @@ export function createUploadRoutes(context: ServerContext): Route[] {
       reply: importPreviewSchema,
       async handle({ params, body, now, writeAudit }) {
         const upload = await getUpload(database, params.id, now);
-        const preview = buildPreview(await planUpload(context, upload, body));
+        const preview = await buildPreview(database, await planUpload(context, upload, body));
         await writeAudit(database, getAuditSubject(upload));
         return preview;
       },

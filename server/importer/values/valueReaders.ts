@@ -1,3 +1,5 @@
+import { warningKindSchema } from '@watchlamp/contract/badges';
+import { searchableTypeSchema } from '@watchlamp/contract/records';
 import { PERMISSIONS } from '@watchlamp/contract/users';
 import { normalizeName } from '../columns/normalizeName';
 import type { DateReader } from './dateReader';
@@ -22,6 +24,16 @@ const PLACEHOLDER_DATES = ['1899-12-30', '1899-12-31', '1900-01-01', '1969-12-31
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
 /** Exports wrap a value as `="0012"` to keep a spreadsheet from dropping its zeros. */
 const TEXT_FORMULA = /^="(.*)"$/;
+/** Only these may accompany the kind: "Recalled Warrant" must not load as a warrant. */
+const WARNING_QUALIFIERS = new RegExp(
+  String.raw`\b(?:${[
+    'active|outstanding|bench|(?:of |for )?arrest|alias|fugitive|extradition|no[ -]b(?:ail|ond)',
+    'felony|misdemeanor|traffic|civil|criminal|juvenile|federal|state|county|municipal',
+    'fta|failure to (?:appear|pay)|probation|parole|violation',
+    'officer|safety|medical|gang|weapons?',
+  ].join('|')})\b`,
+  'gi',
+);
 
 export type ValueType =
   | 'text'
@@ -42,13 +54,19 @@ export type ValueType =
 
 export const DATE_TYPES: ValueType[] = ['date', 'endDate', 'instant'];
 
+/** An export of one sort of item commonly has no column for these. */
+export const CONSTANT_CHOICES: Partial<Record<ValueType, string[]>> = {
+  recordType: searchableTypeSchema.options,
+  warningKind: warningKindSchema.options,
+};
+
 /** Takes the cells of a field's columns. Returns null for no value. */
 export type ValueReader = (cells: string[]) => Value | InvalidValue | null;
 export type Value = string | number | boolean | string[];
 
 type TextParser = (text: string) => Value | InvalidValue | null;
 
-function hasText(cell: string): boolean {
+export function hasText(cell: string): boolean {
   return !EXPORT_MARKERS.has(cell);
 }
 
@@ -109,6 +127,17 @@ function createChoiceReader(choices: [Value, string[]][]): ValueReader {
   });
 }
 
+const readPlainWarningKind = createChoiceReader([
+  ['warrant', ['warrant', 'warrants', 'capias', 'capiaswarrant']],
+  ['alert', ['alert', 'alerts', 'caution']],
+]);
+
+function readWarningKind(cells: string[]): ReturnType<ValueReader> {
+  const text = joinCells(cells, hasTypedValue).replaceAll('_', ' ');
+  // A qualifier alone is an invalid kind, not a missing one.
+  return readPlainWarningKind([text.replace(WARNING_QUALIFIERS, '') || text]);
+}
+
 /** Commas do not separate aliases, because "SMITH, JOHN" is one name. */
 function readAliases(cells: string[]): string[] {
   const aliases = cells.join(';').split(/[;|\n]/);
@@ -160,10 +189,7 @@ export function createValueReaders(dateReader: DateReader): Record<ValueType, Va
       ['property', ['property', 'properties']],
       ['incident', ['incident', 'incidents']],
     ]),
-    warningKind: createChoiceReader([
-      ['warrant', ['warrant', 'warrants']],
-      ['alert', ['alert', 'alerts', 'caution']],
-    ]),
+    warningKind: readWarningKind,
     assignmentStatus: createChoiceReader([
       ['dispatched', ['dispatched']],
       ['enroute', ['enroute']],

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
+import iconv from 'iconv-lite';
 import { sql } from 'kysely';
 import type { TestServer } from '../../support/testServer';
 import { clickButton, listSeriousViolations, openBackOffice, test } from './support';
@@ -11,14 +12,18 @@ const PERSONS_FILE = `Person ID,Surname,Given Name,DOB,No,Road
 `;
 const DAY_FIRST_FILE = 'ID,Surname,DOB\n1,Okafor,4/3/1980\n2,Muñoz,25/12/1975\n';
 
-async function uploadPersons(page: Page, content: string) {
-  await page.getByRole('radio', { name: 'Persons' }).click();
+async function uploadFile(page: Page, kindLabel: string, content: string | Buffer) {
+  await page.getByRole('radio', { name: kindLabel }).click();
   const chooser = page.waitForEvent('filechooser');
   await clickButton(page, 'Choose file');
   await (
     await chooser
   ).setFiles({ name: 'names.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
   await clickButton(page, 'Match columns');
+}
+
+function uploadPersons(page: Page, content: string | Buffer) {
+  return uploadFile(page, 'Persons', content);
 }
 
 async function chooseColumns(page: Page, fieldLabel: string, columnNames: string[]) {
@@ -101,6 +106,42 @@ test('a day-first file loads once its date order is set', async ({ page, server 
   await clickButton(page, 'Import');
   await expectHeading(page, 'Import finished');
   expect(await listPersons(server)).toMatchObject([{ dob: '1980-03-04' }, { dob: '1975-12-25' }]);
+});
+
+test('a file loads in the chosen encoding', async ({ page, server }) => {
+  await uploadPersons(page, iconv.encode(PERSONS_FILE, 'mac-roman'));
+  await page.getByLabel('Encoding').selectOption('mac-roman');
+  await clickButton(page, 'Import');
+  await expectHeading(page, 'Import finished');
+  expect(await listPersons(server)).toMatchObject([{ id: '001' }, { lastName: 'Muñoz' }]);
+});
+
+test('the encoding can be chosen for a file that is taken for another', async ({ page }) => {
+  await uploadPersons(page, iconv.encode('id,lastName\n1,Wałęsa\n', 'windows-1250'));
+  await expect(page.getByText('which is not supported')).toBeVisible();
+  await page.getByLabel('Encoding').selectOption('windows-1250');
+  await expect(page.getByRole('cell', { name: 'Wałęsa' })).toBeVisible();
+});
+
+test('a field can have one value for every row', async ({ page, server }) => {
+  await uploadFile(page, 'Warnings', 'ID,Subject ID,Charge\nW1,001,Burglary\n');
+  await chooseColumns(page, 'Record type', ['Every row: person']);
+  await chooseColumns(page, 'Warrant or alert', ['Every row: warrant']);
+  await clickButton(page, 'Import');
+  await expectHeading(page, 'Import finished');
+  expect(await server.database.selectFrom('warnings').selectAll().execute()).toMatchObject([
+    { recordType: 'person', kind: 'warrant' },
+  ]);
+});
+
+test('a removed record loads only when asked for', async ({ page, server }) => {
+  await server.link.sendChanges({ removed: [{ list: 'persons', id: '001' }] });
+  await uploadPersons(page, PERSONS_FILE);
+  await expect(page.getByRole('cell', { name: /"001" was removed/ })).toBeVisible();
+  await page.getByLabel('Restore removed items').check();
+  await clickButton(page, 'Import');
+  await expectHeading(page, 'Import finished');
+  expect(await listPersons(server)).toMatchObject([{ id: '001' }, { id: '002' }]);
 });
 
 test('a running import survives a reload', async ({ page, server }) => {

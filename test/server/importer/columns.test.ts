@@ -92,6 +92,18 @@ test('joins the usual parts of an address', async ({ importer }) => {
   expect(await importer.listRows('persons')).toMatchObject([{ address: '12 Main St' }]);
 });
 
+test('joins a cross street as an intersection, without house number 0', async ({ importer }) => {
+  const content = joinLines(
+    'id,lastName,House No,Street Name,Street Type,Cross Street',
+    '1,Lee,0,Main,St,Oak Ave',
+    '2,Lee,12,Main,St,NULL',
+    '3,Lee,,,,Oak Ave',
+  );
+  await importer.importFile('persons', content);
+  const addresses = (await importer.listRows('persons')).map((person) => person.address);
+  expect(addresses).toEqual(['Main St & Oak Ave', '12 Main St', 'Oak Ave']);
+});
+
 test('does not take coordinates for an address', async ({ importer }) => {
   const content = joinLines('id,lastName,Block,Location', '1,Lee,1XX MAIN ST,"(41.5, -87.5)"');
   await importer.importFile('persons', content);

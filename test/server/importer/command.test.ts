@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { parseMapOptions } from '@watchlamp/server/importer/command/mapOption';
 import { createRefusedRowsOutput } from '@watchlamp/server/importer/command/refusedRowsOutput';
 import { execa } from 'execa';
+import iconv from 'iconv-lite';
 import { expect } from 'vitest';
 import type { TestServer } from '../../support/testServer';
 import { joinLines, test } from './importTest';
@@ -99,6 +100,17 @@ test('exits with 1 and names the --map for a missing column', async ({ server, d
     exitCode: 1,
     stderr: expect.stringContaining("Add --map 'lastName=COLUMN'"),
   });
+});
+
+test('takes --set, --encoding and --restore-removed', async ({ server, directory, importer }) => {
+  await server.link.sendChanges({ removed: [{ list: 'warnings', id: 'W1' }] });
+  const content = iconv.encode(joinLines('id,recordId,text', 'W1,P1,Judge Muñoz'), 'cp850');
+  await writeFile(join(directory, 'warrants.csv'), content);
+  const options = '--set recordType=person --set kind=warrant --encoding cp850 --restore-removed';
+  await runImportCommand(server, directory, 'warnings', 'warrants.csv', ...options.split(' '));
+  expect(await importer.listRows('warnings')).toMatchObject([
+    { recordType: 'person', kind: 'warrant', text: 'Judge Muñoz' },
+  ]);
 });
 
 test('--map takes loosely typed fields, escaped plus signs and empty lists', () => {

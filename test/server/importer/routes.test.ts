@@ -66,7 +66,7 @@ async function runWithPersonsLocked<Result>(server: TestServer, run: () => Promi
   const connection = new pg.Client(server.context.config.DATABASE_URL);
   await connection.connect();
   try {
-    await connection.query('begin; lock table persons');
+    await connection.query('begin; lock table persons in exclusive mode');
     return await run();
   } finally {
     await connection.end();
@@ -79,6 +79,8 @@ test('previews an upload’s matches and first rows', async ({ client }) => {
   expect(body.fields).toContainEqual({
     name: 'lastName',
     label: 'Last name',
+    constant: null,
+    choices: [],
     isRequired: true,
     columns: ['Surname'],
     problem: null,

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import iconv from 'iconv-lite';
 import { describe, expect } from 'vitest';
 import { joinLines, test } from './importTest';
 
@@ -79,6 +80,44 @@ test('keeps characters and line numbers whole across read chunks', async ({ impo
   const { counts, refusals } = await importer.importFile('persons', content);
   expect(counts).toMatchObject({ added: 1, unchanged: 19_999 });
   expect(refusals).toMatchObject([{ line: 20_002 }]);
+});
+
+describe.for([
+  ['mac-roman', 'José'],
+  ['cp437', 'Muñoz'],
+  ['cp850', 'Pérez'],
+  ['windows-1250', 'Kozłowski'],
+] as const)('a file in %s', ([encoding, lastName]) => {
+  const content = iconv.encode(joinLines('id,lastName', `1,${lastName}`), encoding);
+
+  test('loads with that encoding chosen', async ({ importer }) => {
+    await importer.importFile('persons', content, { encoding });
+    expect(await importer.listRows('persons')).toMatchObject([{ lastName }]);
+  });
+
+  test('otherwise has its damaged row refused, with the fix', async ({ importer }) => {
+    const { refusals } = await importer.importFile('persons', content);
+    expect(refusals).toEqual([{ line: 2, cause: expect.stringContaining('--encoding') }]);
+  });
+});
+
+test('a chosen encoding overrides a code page that would be refused', async ({ importer }) => {
+  const content = iconv.encode(joinLines('id,lastName', '1,Wałęsa'), 'windows-1250');
+  await expect(importer.importFile('persons', content)).rejects.toThrow('not supported');
+  await importer.importFile('persons', content, { encoding: 'windows-1250' });
+  expect(await importer.listRows('persons')).toMatchObject([{ lastName: 'Wałęsa' }]);
+});
+
+test('a chosen encoding does not apply to a Unicode file', async ({ importer }) => {
+  await importer.importFile('persons', CLEAN_FILE, { encoding: 'mac-roman' });
+  expect(await importer.listRows('persons')).toMatchObject(EXPECTED_PERSONS);
+});
+
+test('keeps the punctuation and symbols of Windows-1252', async ({ importer }) => {
+  const description = 'Šimek’s “Café”—open Mon–Fri… 5 ft³, US£20, 50¢, §459, ¡alto! ¿Qué? 12½°';
+  const content = joinLines('id,lastName,description', `1,Lee,"${description}"`);
+  await importer.importFile('persons', iconv.encode(content, 'windows-1252'));
+  expect(await importer.listRows('persons')).toMatchObject([{ description }]);
 });
 
 test('refuses an unsupported encoding by name', async ({ importer }) => {
