@@ -23,7 +23,7 @@ export interface BoardTables {
 
   // Source tables: what the link and the field reported.
   calls: CallFields & AddressKeys & Updated;
-  callFacts: CallFact & Updated & { receivedAt: string };
+  callFacts: CallFact & Updated & { receivedAt: string; dispatchAt: string | null };
   units: { id: string; zoneId: string } & Updated;
   unitFacts: {
     unitId: string;
@@ -38,7 +38,13 @@ export interface BoardTables {
   fieldComments: { id: string; comment: CallComment };
   stateReturns: StateReturn & Updated;
   callerLocations: CallerLocation & Updated;
-  hazards: { id: string; address: string; text: string; activeUntil: string | null } & AddressKeys &
+  hazards: {
+    id: string;
+    address: string;
+    text: string;
+    activeUntil: string | null;
+    stemKey: string | null;
+  } & AddressKeys &
     Updated;
 
   // Derived tables: written only by publishChanges.

@@ -8,6 +8,8 @@ import { ATTACHMENTS_SQL } from './migrations/006-attachments';
 import { IMPORTS_SQL } from './migrations/007-imports';
 import { WARNED_RECORDS_SQL } from './migrations/008-warned-records';
 import { AUDIT_FILTERS_SQL } from './migrations/009-audit-filters';
+import { DISPATCH_CLOCK_SQL } from './migrations/010-dispatch-clock';
+import { addHazardStems } from './migrations/011-hazard-stems';
 import type { Database } from './schema';
 
 function createMigration(statements: string): Migration {
@@ -29,6 +31,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-imports': createMigration(IMPORTS_SQL),
   '008-warned-records': createMigration(WARNED_RECORDS_SQL),
   '009-audit-filters': createMigration(AUDIT_FILTERS_SQL),
+  '010-dispatch-clock': createMigration(DISPATCH_CLOCK_SQL),
+  '011-hazard-stems': { up: addHazardStems },
 };
 
 /** Kysely migrates in one transaction under an advisory lock, so nodes may start concurrently. */
