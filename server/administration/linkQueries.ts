@@ -2,7 +2,7 @@ import type { LinkRefusal, LinkStatus } from '@watchlamp/contract/administration
 import { LINK_SILENCE_TIMEOUT_MS } from '@watchlamp/contract/events';
 import { sql } from 'kysely';
 import { getServerInfo } from '../agency/queries';
-import { findUnusualLagSeconds } from '../board/callFacts';
+import { findUnusualLagSeconds } from '../board/statusLag';
 import type { Database, Transaction } from '../database/schema';
 import { RequestError } from '../http/requestError';
 import { getLinkLastHeardAt } from '../link/keys';

@@ -1,12 +1,7 @@
 import { sql } from 'kysely';
 import type { Database, Transaction } from '../database/schema';
 import type { CallFact } from './callHistory';
-import { MAX_TRANSIT_MS } from './clockLag';
 import { groupRows, matchAny } from './rowSets';
-
-/** Long enough for a wrong UTC offset to show. */
-const RECENT_FACT_PERIOD_MS = 24 * 60 * 60_000;
-const RECENT_FACT_COUNT = 9;
 
 export type NewCallFact = Pick<CallFact, 'callId' | 'kind' | 'at'> &
   Partial<CallFact> & { updatedAt?: string | null };
@@ -24,16 +19,14 @@ export async function insertCallFacts(
   const receivedAt = now.toISOString();
   // A subquery in RETURNING reads the table as it was before the statement; null means a new row.
   const { rows } = await sql<{ callId: string; isChanged: boolean | null }>`
-    insert into call_facts as stored (
-      call_id, unit_id, kind, at, timer_minutes, disposition, assigned_at, dispatch_at,
-      updated_at, received_at
-    )
+    insert into call_facts as stored
+      (call_id, unit_id, kind, at, timer_minutes, disposition, assigned_at, updated_at, received_at)
     select distinct on ("callId", "unitId", kind, at)
-      "callId", "unitId", kind, at, "timerMinutes", disposition, "assignedAt", "dispatchAt",
+      "callId", "unitId", kind, at, "timerMinutes", disposition, "assignedAt",
       coalesce("updatedAt", ${receivedAt}) as updated_at, ${receivedAt}::timestamptz
     from json_to_recordset(${JSON.stringify(facts)}) as incoming (
       "callId" text, "unitId" text, kind text, at timestamptz, "timerMinutes" integer,
-      disposition text, "assignedAt" timestamptz, "dispatchAt" timestamptz, "updatedAt" timestamptz
+      disposition text, "assignedAt" timestamptz, "updatedAt" timestamptz
     )
     order by "callId", "unitId", kind, at,
       num_nonnulls("timerMinutes", disposition) desc, updated_at desc
@@ -63,13 +56,12 @@ export async function getCallFacts(
 ): Promise<Map<string, CallFact[]>> {
   const { rows } = await sql<CallFact>`
     with facts as (
-      select call_id, unit_id, kind, at, timer_minutes, disposition, assigned_at,
-        dispatch_at, received_at
+      select call_id, unit_id, kind, at, timer_minutes, disposition, assigned_at
       from call_facts where call_id = ${matchAny(callIds)}
     )
     select * from facts
     union all
-    select call_id, unit_id, 'available', removed_at, null, null, null, null, null
+    select call_id, unit_id, 'available', removed_at, null, null, null
     from (select distinct call_id, unit_id from facts) as assigned,
       unnest(array(
         select at from unit_facts where unit_id = assigned.unit_id and kind = 'removed'
@@ -79,19 +71,24 @@ export async function getCallFacts(
 }
 
 /**
- * Returns the median time from `at` to arrival of dispatch's latest facts, which is negative for a
- * clock that is ahead. Returns null where it is within `MAX_TRANSIT_MS`.
+ * Returns the `at` for a fact from the field that follows the facts of `unitId`, or of the whole
+ * call. That is `now`, unless one of them was dated ahead of its arrival. The same lead is then
+ * added, so the new fact also follows what dispatch has sent since and is still in transit.
  */
-export async function findUnusualLagSeconds(database: Database, now: Date): Promise<number | null> {
-  const since = new Date(now.getTime() - RECENT_FACT_PERIOD_MS).toISOString();
-  const { rows } = await sql<{ lagSeconds: number | null }>`
-    select extract(epoch from percentile_disc(0.5) within group (order by lag))::bigint as lag_seconds
-    from (
-      select received_at - at as lag from call_facts
-      where dispatch_at is null and at > ${since}
-      order by received_at desc, at desc limit ${RECENT_FACT_COUNT}
-    ) as recent
-  `.execute(database);
-  const lagSeconds = rows[0]?.lagSeconds ?? 0;
-  return Math.abs(lagSeconds) * 1000 > MAX_TRANSIT_MS ? lagSeconds : null;
+export async function getFieldFactTime(
+  database: Database,
+  filter: { callId: string; unitId?: string },
+  now: Date,
+): Promise<string> {
+  const facts = await database
+    .selectFrom('callFacts')
+    .select(['at', 'receivedAt'])
+    .where((builder) => builder.and(filter))
+    .execute();
+  let time = now.getTime();
+  for (const { at, receivedAt } of facts) {
+    const elapsedMs = Math.max(1, now.getTime() - Date.parse(receivedAt));
+    time = Math.max(time, Date.parse(at) + elapsedMs);
+  }
+  return new Date(time).toISOString();
 }

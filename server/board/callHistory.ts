@@ -1,7 +1,6 @@
 import type { TimelineEntry } from '@watchlamp/contract/callDetail';
 import type { AssignmentStatus, CallUnit } from '@watchlamp/contract/calls';
 import type { StatusTimers } from '@watchlamp/contract/timers';
-import { isDispatchClockBehind, type FactTimes } from './clockLag';
 
 /** Facts with the same `at` apply in this order. */
 const FACT_KINDS = [
@@ -17,11 +16,12 @@ const FACT_KINDS = [
 ] as const;
 
 /** Something that happened on a call. Facts are only ever added, in any order. */
-export interface CallFact extends FactTimes {
+export interface CallFact {
   callId: string;
   /** Null for `cleared` and `reopened`. */
   unitId: string | null;
   kind: (typeof FACT_KINDS)[number];
+  at: string;
   timerMinutes: number | null;
   disposition: string | null;
   /** For a fact from the field, the start of the assignment that the officer acted on. */
@@ -54,15 +54,11 @@ export function compareText(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
 
-/** Dispatch's clock decides the order only. Timers and the time line keep each fact's `at`. */
-function sortFacts(facts: CallFact[]): CallFact[] {
-  const isBehind = isDispatchClockBehind(facts);
-  const getTime = ({ at, dispatchAt }: CallFact): string => (isBehind ? (dispatchAt ?? at) : at);
-  return facts.toSorted(
-    (left, right) =>
-      compareText(getTime(left), getTime(right)) ||
-      FACT_KINDS.indexOf(left.kind) - FACT_KINDS.indexOf(right.kind) ||
-      compareText(left.unitId ?? '', right.unitId ?? ''),
+function compareFacts(left: CallFact, right: CallFact): number {
+  return (
+    compareText(left.at, right.at) ||
+    FACT_KINDS.indexOf(left.kind) - FACT_KINDS.indexOf(right.kind) ||
+    compareText(left.unitId ?? '', right.unitId ?? '')
   );
 }
 
@@ -102,10 +98,7 @@ function applyStatus(
   const previousFact = state.statusFacts.get(unitId);
   const isRepeat = previousFact?.kind === status;
   const isEchoOfFieldStatus = isRepeat && previousFact.assignedAt && fact.timerMinutes === null;
-  // An order that was inferred from the clocks is too weak to end the timer of a unit on scene.
-  const isEnrouteBeforeArrival =
-    status === 'enroute' && previousFact?.kind === 'onscene' && at < previousFact.at;
-  if (isEchoOfFieldStatus || isEnrouteBeforeArrival) return;
+  if (isEchoOfFieldStatus) return;
   if (!isRepeat) state.timeline.push({ kind: status, at, unitId });
   state.statusFacts.set(unitId, fact);
 
@@ -174,7 +167,7 @@ export function replayCallFacts(facts: CallFact[], timers: StatusTimers): CallHi
     reopenedAt: null,
     statusFacts: new Map(),
   };
-  for (const fact of sortFacts(facts)) {
+  for (const fact of facts.toSorted(compareFacts)) {
     if (fact.unitId !== null) applyUnitFact(state, { ...fact, unitId: fact.unitId }, timers);
     else if (fact.kind === 'cleared') applyClearing(state, fact);
     else applyReopening(state, fact);

@@ -23,7 +23,7 @@ export interface BoardTables {
 
   // Source tables: what the link and the field reported.
   calls: CallFields & AddressKeys & Updated;
-  callFacts: CallFact & Updated & { receivedAt: string; dispatchAt: string | null };
+  callFacts: CallFact & Updated & { receivedAt: string };
   units: { id: string; zoneId: string } & Updated;
   unitFacts: {
     unitId: string;

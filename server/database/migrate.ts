@@ -8,7 +8,7 @@ import { ATTACHMENTS_SQL } from './migrations/006-attachments';
 import { IMPORTS_SQL } from './migrations/007-imports';
 import { WARNED_RECORDS_SQL } from './migrations/008-warned-records';
 import { AUDIT_FILTERS_SQL } from './migrations/009-audit-filters';
-import { DISPATCH_CLOCK_SQL } from './migrations/010-dispatch-clock';
+import { STATUS_TIMES_SQL } from './migrations/010-status-times';
 import { addHazardStems } from './migrations/011-hazard-stems';
 import type { Database } from './schema';
 
@@ -31,7 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-imports': createMigration(IMPORTS_SQL),
   '008-warned-records': createMigration(WARNED_RECORDS_SQL),
   '009-audit-filters': createMigration(AUDIT_FILTERS_SQL),
-  '010-dispatch-clock': createMigration(DISPATCH_CLOCK_SQL),
+  '010-status-times': createMigration(STATUS_TIMES_SQL),
   '011-hazard-stems': { up: addHazardStems },
 };
 

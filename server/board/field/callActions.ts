@@ -7,12 +7,11 @@ import {
 } from '@watchlamp/contract/calls';
 import type { Transaction } from '../../database/schema';
 import { RequestError } from '../../http/requestError';
-import { insertCallFacts } from '../callFacts';
+import { getFieldFactTime, insertCallFacts } from '../callFacts';
 import type { CallFact } from '../callHistory';
 import { publishChanges } from '../publishChanges';
 import { getCall, wasUnitAssigned } from '../queries';
 import { findOpenCallsInBuildings } from '../staleBriefs';
-import { getFieldFactTimes } from './factTimes';
 import { getUserUnitId, type FieldRequest, type FieldResult } from './fieldRequest';
 
 interface CallActionFields {
@@ -51,8 +50,8 @@ export async function addAssignmentFact(
   { callId, callUnit, kind }: { callId: string; callUnit: CallUnit; kind: CallFact['kind'] },
 ): Promise<CallActionFields> {
   const { unitId, assignedAt } = callUnit;
-  const { at, dispatchAt } = await getFieldFactTimes(transaction, { callId, unitId }, now);
-  await insertCallFacts(transaction, [{ callId, unitId, kind, at, dispatchAt, assignedAt }], now);
+  const at = await getFieldFactTime(transaction, { callId, unitId }, now);
+  await insertCallFacts(transaction, [{ callId, unitId, kind, at, assignedAt }], now);
   await publishChanges(transaction, { callIds: [callId] }, now);
   return { id: randomUUID(), userId: user.id, at, callId, unitId };
 }
@@ -131,12 +130,8 @@ export async function clearCall(
   await assertKnownDisposition(transaction, disposition);
   if (seenUnitIds) assertNoUnitJoined(call, [unitId, ...seenUnitIds]);
 
-  const { at, dispatchAt } = await getFieldFactTimes(transaction, { callId }, now);
-  await insertCallFacts(
-    transaction,
-    [{ callId, kind: 'cleared', at, dispatchAt, disposition }],
-    now,
-  );
+  const at = await getFieldFactTime(transaction, { callId }, now);
+  await insertCallFacts(transaction, [{ callId, kind: 'cleared', at, disposition }], now);
   // The disposition appears among the earlier calls of other open calls in the building.
   const briefCallIds = await findOpenCallsInBuildings(transaction, { callIds: [callId] });
   await publishChanges(transaction, { callIds: [callId], briefCallIds }, now);
