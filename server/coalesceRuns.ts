@@ -1,16 +1,7 @@
+import { waitForSettlement } from './waitForSettlement';
+
 /** A query on a silently broken connection can hang for minutes, and must not delay later runs. */
 const STALL_TIMEOUT_MS = 2000;
-
-function waitForSettlement(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, timeoutMs).unref();
-    const stopWaiting = (): void => {
-      clearTimeout(timer);
-      resolve();
-    };
-    promise.then(stopWaiting, stopWaiting);
-  });
-}
 
 /**
  * Returns a function that resolves with the result of a run of `task` that started after the call,

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Notifications } from './database/notifications';
 import type { Database } from './database/schema';
+import type { DispatchPriority } from './dispatchPriority';
 import type { Mailer } from './mail/mailer';
 
 export interface ServerContext {
@@ -16,6 +17,7 @@ export interface ServerContext {
   /** The same database with cached plans, for frequent statements that read or write few rows. */
   lookupDatabase: Database;
   notifications: Notifications;
+  dispatchPriority: DispatchPriority;
   authenticateSession: SessionAuthenticator;
   /** The module that is forked for a back-office import. Without it, imports run in this process. */
   importEntryPoint?: string;

@@ -8,6 +8,7 @@ import type { ServerContext } from './context';
 import { connectDatabase, connectLookupDatabase } from './database/connect';
 import { listenForNotifications } from './database/notifications';
 import { openDatabase } from './database/open';
+import { createDispatchPriority } from './dispatchPriority';
 import { registerBackOfficeFiles } from './http/backOfficeFiles';
 import { registerConnectionDraining } from './http/connectionDraining';
 import { createFastify } from './http/createFastify';
@@ -72,6 +73,7 @@ export async function createServer(options: ServerOptions): Promise<WatchlampSer
     database,
     lookupDatabase,
     notifications,
+    dispatchPriority: createDispatchPriority(),
     shutdownSignal,
     importEntryPoint,
     authenticateSession: await createSessionAuthenticator(

@@ -5,6 +5,7 @@ import {
 } from '@watchlamp/contract/attachments';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
+import { pauseDuringDispatches } from '../dispatchPriority';
 import { describeMultipartBody } from '../http/openApi';
 import { defineRoute, type Route } from '../http/route';
 import { addAttachment } from './actions';
@@ -34,6 +35,7 @@ export function createAttachmentRoutes(context: ServerContext): Route[] {
       async handle({ caller, request, writeAudit }) {
         try {
           const upload = await readUpload(request);
+          upload.chunks = pauseDuringDispatches(upload.chunks, context.dispatchPriority);
           return await addAttachment(context, { upload, user: caller.user, writeAudit });
         } finally {
           discardUnreadBody(request);

@@ -53,11 +53,11 @@ export async function findOpenCallsInBuildings(
   if (callIds.length + buildingKeys.length === 0) return [];
   const { rows } = await sql<{ id: string }>`
     select id from published_calls
-    where is_open and building_key in (
+    where is_open and building_key = any(array(
       select building_key from calls where id = ${matchAny(callIds)}
       union all select building_key from published_calls where id = ${matchAny(callIds)}
       union all select unnest(${buildingKeys}::text[])
-    )
+    ))
   `.execute(database);
   return rows.map((row) => row.id);
 }

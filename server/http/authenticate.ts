@@ -21,9 +21,10 @@ export async function authenticateRequest(
   if (!credential) {
     throw new RequestError(401, 'unauthenticated', 'The Authorization header has no bearer token');
   }
-  return access === 'link'
-    ? authenticateLinkKey(context.lookupDatabase, credential, context.clock.getNow())
-    : context.authenticateSession(credential);
+  if (access !== 'link') return context.authenticateSession(credential);
+  return context.dispatchPriority.runDispatch(() =>
+    authenticateLinkKey(context.lookupDatabase, credential, context.clock.getNow()),
+  );
 }
 
 export function authorizeCaller(caller: Caller, { access, permission }: Route): void {

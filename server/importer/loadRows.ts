@@ -60,6 +60,7 @@ export function loadRows(
   progress: ImportProgress,
 ): Promise<void> {
   const { keyFields, batching } = KIND_DEFINITIONS[run.plan.kind];
+  const concurrency = Math.min(batching.concurrency, run.maxConcurrency ?? Infinity);
   return runWithRepeatedKeyFinder(database, async (findRepeatedKeys) => {
     const source = refuseRemovedItems(readBatches(run.plan), database, run.plan);
     // The stream reads the next batch while the database looks for repeats in this one.
@@ -72,7 +73,7 @@ export function loadRows(
         // A rejection surfaces when the write is awaited in its turn.
         write.catch(() => undefined);
         pendingWrites.push(write);
-        if (pendingWrites.length >= batching.concurrency) await pendingWrites.shift();
+        if (pendingWrites.length >= concurrency) await pendingWrites.shift();
         await run.onProgress(progress);
       }
       await Promise.all(pendingWrites);

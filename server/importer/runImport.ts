@@ -15,6 +15,8 @@ export interface ImportRun {
   fileName: string;
   isDryRun: boolean;
   actor: Actor;
+  /** Lowers the number of batches that are written at once. */
+  maxConcurrency?: number;
   /** Receives the text of the refused-rows file, piece by piece. Not called if none is refused. */
   appendRefusedText(text: string): Promise<void>;
   /** Throwing here stops the import. The batches that were committed stay. */

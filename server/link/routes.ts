@@ -9,20 +9,23 @@ import {
 } from '@watchlamp/contract/link/changes';
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/schema';
+import type { Transaction } from '../database/schema';
 import { RequestError } from '../http/requestError';
 import { defineRoute, type Route } from '../http/route';
 import { applyLinkChanges } from './applyLinkChanges';
 import { waitForFieldActions } from './fieldActions';
 import { assertLinkKeyActive } from './keys';
 
-/** A larger request needs plans that are made for its number of rows. */
-const MAX_LOOKUP_ITEM_COUNT = 100;
+/** A larger request is a bulk load, which needs plans that are made for its number of rows. */
+const MAX_DISPATCH_ITEM_COUNT = 100;
 
-function getLinkDatabase(context: ServerContext, changes: LinkChanges): Database {
-  return countLinkItems(changes) > MAX_LOOKUP_ITEM_COUNT
-    ? context.database
-    : context.lookupDatabase;
+function runLinkTransaction<Result>(
+  { database, lookupDatabase, dispatchPriority }: ServerContext,
+  itemCount: number,
+  task: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  if (itemCount > MAX_DISPATCH_ITEM_COUNT) return database.transaction().execute(task);
+  return dispatchPriority.runDispatch(() => lookupDatabase.transaction().execute(task));
 }
 
 function checkItemCount(
@@ -50,15 +53,13 @@ export function createLinkRoutes(context: ServerContext): Route[] {
       reply: changeCountsSchema,
       fastifyOptions: { bodyLimit: MAX_LINK_BODY_BYTES, preValidation: checkItemCount },
       handle: ({ body, now, writeAudit }) =>
-        getLinkDatabase(context, body)
-          .transaction()
-          .execute(async (transaction) => {
-            const counts = await applyLinkChanges(transaction, body, now);
-            if (counts.added + counts.changed > 0) {
-              await writeAudit(transaction, { detail: { lists: Object.keys(body), ...counts } });
-            }
-            return counts;
-          }),
+        runLinkTransaction(context, countLinkItems(body), async (transaction) => {
+          const counts = await applyLinkChanges(transaction, body, now);
+          if (counts.added + counts.changed > 0) {
+            await writeAudit(transaction, { detail: { lists: Object.keys(body), ...counts } });
+          }
+          return counts;
+        }),
     }),
     defineRoute({
       method: 'GET',

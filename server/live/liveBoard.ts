@@ -36,7 +36,7 @@ export async function startLiveBoard(
   httpServer: HttpServer,
   context: ServerContext,
 ): Promise<LiveBoard> {
-  const { database, clock, logger, notifications } = context;
+  const { database, clock, logger, notifications, dispatchPriority } = context;
   const liveContext = createLiveContext(context);
   let isClosed = false;
   const io: LiveServer = new Server(httpServer, {
@@ -72,7 +72,9 @@ export async function startLiveBoard(
   });
 
   const subscriptions = [
-    notifications.subscribe('board', () => startTask(feed.emitNewEvents)),
+    notifications.subscribe('board', () =>
+      startTask(() => dispatchPriority.runDispatch(feed.emitNewEvents)),
+    ),
     notifications.subscribe('agency', () => startTask(broadcastHeartbeat)),
     notifications.subscribe('sessions', () => startTask(checkSessions)),
   ];

@@ -7,6 +7,7 @@ import {
 import { searchQuerySchema, searchReplySchema, type SearchQuery } from '@watchlamp/contract/search';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../context';
+import { createPausePlugin } from '../dispatchPriority';
 import { defineRoute, type Route } from '../http/route';
 import { describeRecordView, describeSearch } from './auditSubjects';
 import { getInvolvementPage } from './involvements';
@@ -14,7 +15,7 @@ import { getRecord, getRecordDetail } from './recordDetail';
 import { searchRecords } from './search/searchRecords';
 
 /** A burst of searches must leave database connections and processor time for dispatches. */
-const MAX_CONCURRENT_SEARCH_COUNT = 2;
+const MAX_CONCURRENT_SEARCH_COUNT = 3;
 
 /** Which field's index is the faster one then depends on the terms, so no plan can be cached. */
 function hasCompetingIndexes(query: SearchQuery): boolean {
@@ -22,7 +23,9 @@ function hasCompetingIndexes(query: SearchQuery): boolean {
   return Boolean((plate && vin) || (serial && description) || (number && (from || to)));
 }
 
-export function createRecordRoutes({ database, lookupDatabase }: ServerContext): Route[] {
+export function createRecordRoutes(context: ServerContext): Route[] {
+  const { database, lookupDatabase } = context;
+  const pausePlugin = createPausePlugin(context.dispatchPriority);
   const queueSearch = pLimit(MAX_CONCURRENT_SEARCH_COUNT);
   return [
     defineRoute({
@@ -36,7 +39,7 @@ export function createRecordRoutes({ database, lookupDatabase }: ServerContext):
       handle: ({ query, now, writeAudit }) =>
         queueSearch(async () => {
           const searchDatabase = hasCompetingIndexes(query) ? database : lookupDatabase;
-          const reply = await searchRecords(searchDatabase, query, now);
+          const reply = await searchRecords(searchDatabase.withPlugin(pausePlugin), query, now);
           await writeAudit(lookupDatabase, describeSearch(query, reply));
           return reply;
         }),

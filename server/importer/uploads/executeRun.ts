@@ -7,6 +7,8 @@ import { getUploadPaths } from './files';
 import { INTERRUPTED_MESSAGE } from './queries';
 
 const PROGRESS_INTERVAL_MS = 500;
+/** More would finish sooner, but would take cores and disk time from dispatches and searches. */
+const MAX_BATCH_CONCURRENCY = 2;
 
 export interface UploadRun extends Pick<ImportRun, 'plan' | 'fileName' | 'isDryRun' | 'actor'> {
   uploadId: string;
@@ -52,6 +54,7 @@ export async function executeRun(context: RunContext, run: UploadRun): Promise<v
     await rm(paths.refusedRows, { force: true });
     progress = await runImport(context, {
       ...run,
+      maxConcurrency: MAX_BATCH_CONCURRENCY,
       appendRefusedText: (text) => appendFile(paths.refusedRows, text, { mode: 0o600 }),
       onProgress: recordProgress,
     });
