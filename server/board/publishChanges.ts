@@ -12,6 +12,7 @@ import {
   type CallPublication,
 } from './publishCalls';
 import { publishUnits, type UnitPublication } from './publishUnits';
+import { selectOpenCalls } from './queries';
 
 export interface BoardChanges extends CallChanges {
   /** Units whose row or facts changed. The units of changed calls need not be listed. */
@@ -65,11 +66,7 @@ export async function publishChanges(
  */
 export async function refreshBoard(transaction: Transaction, now: Date): Promise<void> {
   await lockBoard(transaction);
-  const calls = await transaction
-    .selectFrom('publishedCalls')
-    .select('id')
-    .where('isOpen', '=', true)
-    .execute();
+  const calls = await selectOpenCalls(transaction).select('id').execute();
   const units = await transaction.selectFrom('publishedUnits').select('id').execute();
   const briefCallIds = calls.map((call) => call.id);
   await publishChanges(transaction, { briefCallIds, unitIds: units.map((unit) => unit.id) }, now);

@@ -1,10 +1,17 @@
 import type { Call, RecentCalls } from '@watchlamp/contract/calls';
 import type { Unit } from '@watchlamp/contract/units';
-import { sql } from 'kysely';
-import type { Database } from '../database/schema';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../database/schema';
 import { RequestError } from '../http/requestError';
 
 const RECENT_CALL_PERIOD_MS = 24 * 60 * 60_000;
+
+/** With a parameter in place of the literal, a cached plan could not use the index of open calls. */
+export function selectOpenCalls(
+  database: Database,
+): SelectQueryBuilder<Tables, 'publishedCalls', object> {
+  return database.selectFrom('publishedCalls').where('isOpen', '=', sql.lit(true));
+}
 
 /** The join excludes removed calls. */
 export async function getCall(database: Database, callId: string): Promise<Call> {

@@ -6,6 +6,7 @@ import { lockBoard, lockCallWarnings } from './boardLock';
 import { getBoardSettings } from './boardSettings';
 import { hashJson } from './deriveCall';
 import { publishChanges } from './publishChanges';
+import { selectOpenCalls } from './queries';
 import { matchAny } from './rowSets';
 
 /**
@@ -13,10 +14,8 @@ import { matchAny } from './rowSets';
  * number of open calls, not on how many records changed. Requires `lockCallWarnings`.
  */
 export async function findCallsWithStaleWarnings(database: Database, now: Date): Promise<string[]> {
-  const calls = await database
-    .selectFrom('publishedCalls')
+  const calls = await selectOpenCalls(database)
     .select(['id', 'incidentId', 'warningsHash'])
-    .where('isOpen', '=', true)
     .where('incidentId', 'is not', null)
     .$narrowType<{ incidentId: string }>()
     .execute();
@@ -35,11 +34,7 @@ export async function findMatchingCallBuildings(
 ): Promise<string[]> {
   if (buildingKeys.length === 0) return [];
   const stemKeys = new Set(buildingKeys.map(getStemKey));
-  const calls = await database
-    .selectFrom('publishedCalls')
-    .select('buildingKey')
-    .where('isOpen', '=', sql.lit(true))
-    .execute();
+  const calls = await selectOpenCalls(database).select('buildingKey').execute();
   return calls
     .flatMap(({ buildingKey }) => buildingKey ?? [])
     .filter((buildingKey) => stemKeys.has(getStemKey(buildingKey)));
@@ -63,7 +58,7 @@ export async function findOpenCallsInBuildings(
 }
 
 async function findCallsBriefedBeforeToday(database: Database, now: Date): Promise<string[]> {
-  const openCalls = database.selectFrom('publishedCalls').select('id').where('isOpen', '=', true);
+  const openCalls = selectOpenCalls(database).select('id');
   // A server that has no agency yet has no settings to read.
   if (!(await openCalls.limit(1).executeTakeFirst())) return [];
   const { today } = await getBoardSettings(database, now);

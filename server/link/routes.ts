@@ -5,7 +5,6 @@ import {
   linkChangesSchema,
   MAX_LINK_BODY_BYTES,
   MAX_LINK_ITEM_COUNT,
-  type LinkChanges,
 } from '@watchlamp/contract/link/changes';
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import type { ServerContext } from '../context';
