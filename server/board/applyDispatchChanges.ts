@@ -1,13 +1,5 @@
-import {
-  sumChangeCounts,
-  type ChangeCounts,
-  type LinkChanges,
-} from '@watchlamp/contract/link/changes';
-import { dispatchItemSchemas } from '@watchlamp/contract/link/dispatch';
-import { recordItemSchemas } from '@watchlamp/contract/link/records';
+import { sumChangeCounts, type ChangeCounts } from '@watchlamp/contract/link/changes';
 import { applyAgencyChanges } from '../agency/applyAgencyChanges';
-import type { Transaction } from '../database/schema';
-import { lockBoard, lockCallWarnings } from './boardLock';
 import { writeAssignments, writeCalls } from './lists/calls';
 import { writeComments } from './lists/comments';
 import { writeHazards } from './lists/hazards';
@@ -18,13 +10,11 @@ import { createMissingZones } from './lists/zones';
 import { publishChanges } from './publishChanges';
 import { findCallsWithStaleWarnings, findOpenCallsInBuildings } from './staleBriefs';
 
-/** Returns the names of the lists that have an item or a removal. */
-export function getChangedLists({ system, removed = [], ...lists }: LinkChanges): string[] {
-  const upsertedLists = Object.entries(lists).filter(([, items]) => items?.length > 0);
-  return [...upsertedLists.map(([list]) => list), ...removed.map(({ list }) => list)];
-}
-
-async function writeDispatchLists(
+/**
+ * Applies the dispatch lists of the request and publishes their effect, together with the new
+ * warnings of `staleWarningCallIds`.
+ */
+export async function applyDispatchChanges(
   request: LinkRequest,
   staleWarningCallIds: string[],
 ): Promise<ChangeCounts> {
@@ -60,26 +50,4 @@ async function writeDispatchLists(
     restrictedData.counts,
     hazards.counts,
   ]);
-}
-
-/**
- * Applies the dispatch lists of `changes`, and publishes the effect of its record lists, which the
- * transaction has already written. Takes the board lock only if there is something to write.
- */
-export async function applyDispatchChanges(
-  transaction: Transaction,
-  changes: LinkChanges,
-  now: Date,
-): Promise<ChangeCounts> {
-  const lists = getChangedLists(changes);
-  const hasDispatchChanges = changes.system || lists.some((list) => list in dispatchItemSchemas);
-  const canChangeWarnings = lists.some((list) => list in recordItemSchemas && list !== 'reports');
-  const canOpenIncidentCall = changes.calls?.some((call) => call.incidentId || call.reopenedAt);
-
-  if (canChangeWarnings || canOpenIncidentCall) await lockCallWarnings(transaction);
-  const staleCallIds = canChangeWarnings ? await findCallsWithStaleWarnings(transaction, now) : [];
-  if (!hasDispatchChanges && staleCallIds.length === 0) return sumChangeCounts([]);
-
-  await lockBoard(transaction);
-  return writeDispatchLists({ transaction, changes, now }, staleCallIds);
 }

@@ -7,7 +7,7 @@ export async function lockBoard(transaction: Transaction): Promise<void> {
 }
 
 /**
- * Serializes, until commit, the transactions that can change which warnings an open call carries.
+ * Serializes, until commit, the transactions that can change which warnings a record or call carries.
  * Without it, a new warrant and a new call could each miss the other's uncommitted row. It is
  * separate from the board lock so that an import delays no status. Acquire it before that lock.
  */

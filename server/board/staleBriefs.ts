@@ -1,6 +1,7 @@
+import type { RecordReference } from '@watchlamp/contract/records';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
-import { getIncidentWarnings } from '../records/incidentWarnings';
+import { getIncidentWarnings, selectCarryingIncidentIds } from '../records/incidentWarnings';
 import { getStemKey } from './addressStem';
 import { lockBoard, lockCallWarnings } from './boardLock';
 import { getBoardSettings } from './boardSettings';
@@ -10,13 +11,17 @@ import { selectOpenCalls } from './queries';
 import { matchAny } from './rowSets';
 
 /**
- * Returns the open calls whose published warnings differ from the records. The cost depends on the
- * number of open calls, not on how many records changed. Requires `lockCallWarnings`.
+ * Returns the open calls whose published warnings are outdated by a change to `affectedRecords`.
+ * Requires `lockCallWarnings`.
  */
-export async function findCallsWithStaleWarnings(database: Database, now: Date): Promise<string[]> {
+export async function findCallsWithStaleWarnings(
+  database: Database,
+  affectedRecords: RecordReference[],
+  now: Date,
+): Promise<string[]> {
   const calls = await selectOpenCalls(database)
     .select(['id', 'incidentId', 'warningsHash'])
-    .where('incidentId', 'is not', null)
+    .where('incidentId', 'in', selectCarryingIncidentIds(affectedRecords))
     .$narrowType<{ incidentId: string }>()
     .execute();
   if (calls.length === 0) return [];

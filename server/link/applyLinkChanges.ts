@@ -3,13 +3,22 @@ import {
   type ChangeCounts,
   type LinkChanges,
 } from '@watchlamp/contract/link/changes';
+import { dispatchItemSchemas } from '@watchlamp/contract/link/dispatch';
 import { recordItemSchemas } from '@watchlamp/contract/link/records';
 import { sql } from 'kysely';
-import { applyDispatchChanges, getChangedLists } from '../board/applyDispatchChanges';
-import { lockCallWarnings } from '../board/boardLock';
+import { applyDispatchChanges } from '../board/applyDispatchChanges';
+import { lockBoard, lockCallWarnings } from '../board/boardLock';
+import { findCallsWithStaleWarnings } from '../board/staleBriefs';
 import type { Transaction } from '../database/schema';
+import { findAffectedRecords, getReplacedLinks } from '../records/affectedRecords';
 import { applyRecordChanges } from '../records/applyRecordChanges';
-import { findWarningCarriers, refreshWarnedRecords } from '../records/warnedRecords';
+import { refreshWarnedRecords } from '../records/warnedRecords';
+
+/** Returns the names of the lists that have an item or a removal. */
+function getChangedLists({ system, removed = [], ...lists }: LinkChanges): string[] {
+  const upsertedLists = Object.entries(lists).filter(([, items]) => items?.length > 0);
+  return [...upsertedLists.map(([list]) => list), ...removed.map(({ list }) => list)];
+}
 
 /**
  * A removal excludes concurrent upserts of its list, which could not see its uncommitted
@@ -27,21 +36,24 @@ async function lockRecordList(
   }
 }
 
+/** Also returns the open calls whose warnings have changed. */
 async function writeRecordLists(
   transaction: Transaction,
   changes: LinkChanges,
   now: Date,
-): Promise<ChangeCounts> {
+): Promise<{ counts: ChangeCounts; staleCallIds: string[] }> {
   const changedLists = getChangedLists(changes);
   const recordLists = Object.keys(recordItemSchemas).filter((list) => changedLists.includes(list));
-  if (recordLists.length === 0) return sumChangeCounts([]);
+  if (recordLists.length === 0) return { counts: sumChangeCounts([]), staleCallIds: [] };
 
   for (const list of recordLists) await lockRecordList(transaction, changes, list);
-  const formerCarriers = await findWarningCarriers(transaction, changes);
+  const replacedLinks = await getReplacedLinks(transaction, changes);
   const counts = await applyRecordChanges(transaction, changes, now);
   await lockCallWarnings(transaction);
-  await refreshWarnedRecords(transaction, changes, formerCarriers);
-  return counts;
+  const affectedRecords = await findAffectedRecords(transaction, changes, replacedLinks);
+  await refreshWarnedRecords(transaction, affectedRecords);
+  const staleCallIds = await findCallsWithStaleWarnings(transaction, affectedRecords, now);
+  return { counts, staleCallIds };
 }
 
 /** The only way in for the agency's data, shared by the link, the importer and the back office. */
@@ -51,7 +63,14 @@ export async function applyLinkChanges(
   now: Date,
 ): Promise<ChangeCounts> {
   // Records go first, so that the board lock is not held while they are written.
-  const recordCounts = await writeRecordLists(transaction, changes, now);
-  const dispatchCounts = await applyDispatchChanges(transaction, changes, now);
-  return sumChangeCounts([recordCounts, dispatchCounts]);
+  const { counts, staleCallIds } = await writeRecordLists(transaction, changes, now);
+  const hasDispatchChanges =
+    changes.system || getChangedLists(changes).some((list) => list in dispatchItemSchemas);
+  if (!hasDispatchChanges && staleCallIds.length === 0) return counts;
+
+  const canOpenIncidentCall = changes.calls?.some((call) => call.incidentId || call.reopenedAt);
+  if (canOpenIncidentCall) await lockCallWarnings(transaction);
+  await lockBoard(transaction);
+  const dispatchCounts = await applyDispatchChanges({ transaction, changes, now }, staleCallIds);
+  return sumChangeCounts([counts, dispatchCounts]);
 }

@@ -1,6 +1,6 @@
-import type { RecordReference } from '@watchlamp/contract/records';
+import type { RecordReference, RecordType } from '@watchlamp/contract/records';
 import type { SafetyBrief } from '@watchlamp/contract/safetyBrief';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
 import { selectInvolvements } from './involvementQuery';
 import { toReferenceKey } from './queries';
@@ -27,6 +27,19 @@ async function listCarriers(database: Database, incidentIds: string[]): Promise<
     role: null,
   }));
   return [...incidents, ...vehicles];
+}
+
+/** Selects the ids of the incidents whose warnings include those that `references` carry. */
+export function selectCarryingIncidentIds(references: RecordReference[]): RawBuilder<string> {
+  const listIds = (type: RecordType): string[] =>
+    references.filter((reference) => reference.type === type).map(({ id }) => id);
+  return sql`(
+    select unnest(${listIds('incident')}::text[])
+    union all
+    select other_id from unnest(${listIds('vehicle')}::text[]) as vehicle_id,
+      lateral (${selectInvolvements('vehicle', sql.ref('vehicle_id'))}) as involvement
+    where other_type = 'incident'
+  )`;
 }
 
 function describeRole(carrier: WarningCarrier, via: string | null): string | null {

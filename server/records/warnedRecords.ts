@@ -1,8 +1,6 @@
-import type { LinkChanges } from '@watchlamp/contract/link/changes';
 import type { RecordReference } from '@watchlamp/contract/records';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../database/schema';
-import { selectInvolvements } from './involvementQuery';
 import { groupIdsByType } from './queries';
 import { selectAllCarriedWarnings } from './warnings';
 
@@ -26,58 +24,11 @@ export function restrictToWarnedRecords(query: RawBuilder<unknown>): RawBuilder<
   return sql`with ${sql.join(aliases)} select * from (${query}) as restricted`;
 }
 
-function listChangedIds(
-  changes: LinkChanges,
-  list: 'persons' | 'vehicles' | 'properties' | 'warnings' | 'involvements',
-): string[] {
-  const removals = changes.removed?.filter((removal) => removal.list === list) ?? [];
-  return [...(changes[list] ?? []), ...removals].map(({ id }) => id);
-}
-
-/**
- * Returns the records that a warning can reach through the warnings and involvements that
- * `changes` names, as they are stored at the time of the call.
- */
-export async function findWarningCarriers(
-  transaction: Transaction,
-  changes: LinkChanges,
-): Promise<RecordReference[]> {
-  const warningIds = listChangedIds(changes, 'warnings');
-  const involvementIds = listChangedIds(changes, 'involvements');
-  if (warningIds.length + involvementIds.length === 0) return [];
-  const { rows } = await sql<RecordReference>`
-    with changed_warnings as (select * from warnings where id = any(${warningIds})),
-      changed_involvements as (select * from involvements where id = any(${involvementIds}))
-    select record_type as type, record_id as id from changed_warnings
-    union all
-    select other_type, other_id
-    from changed_warnings, lateral (${selectInvolvements('person', sql.ref('record_id'))}) as involvement
-    where record_type = 'person' and other_type <> 'person'
-    union all
-    select to_type, to_id from changed_involvements where from_type = 'person'
-    union all
-    select from_type, from_id from changed_involvements where to_type = 'person'
-  `.execute(transaction);
-  return rows;
-}
-
-/**
- * Updates the copies after `changes` were written. `formerCarriers` is what `findWarningCarriers`
- * returned before that. Requires `lockCallWarnings`, or a new record and its new warning could
- * each miss the other's uncommitted row.
- */
+/** Brings the copies of `references` up to date. Requires `lockCallWarnings`. */
 export async function refreshWarnedRecords(
   transaction: Transaction,
-  changes: LinkChanges,
-  formerCarriers: RecordReference[],
+  references: RecordReference[],
 ): Promise<void> {
-  const references: RecordReference[] = [
-    ...formerCarriers,
-    ...(await findWarningCarriers(transaction, changes)),
-    ...listChangedIds(changes, 'persons').map((id) => ({ type: 'person', id }) as const),
-    ...listChangedIds(changes, 'vehicles').map((id) => ({ type: 'vehicle', id }) as const),
-    ...listChangedIds(changes, 'properties').map((id) => ({ type: 'property', id }) as const),
-  ];
   for (const { type, ids } of groupIdsByType(references)) {
     const tables = COPIED_TABLES.filter((table) => table.type === type);
     for (const { name, copyName, idField } of tables) {
