@@ -1,13 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import { listSeriousViolations } from '../support/screenChecks';
 import { test } from './recordsTest';
-
-async function expectNoSeriousViolation(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
-}
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`search and record screens pass axe in the ${colorScheme} theme`, async ({
@@ -20,10 +13,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await search.submitSearch('Person', { 'Last name': 'Reyes' });
     await search.results.first().click();
     await expect(search.recordTitle).toHaveText('Reyes, Daniel');
-    await expectNoSeriousViolation(page);
+    expect(await listSeriousViolations(page)).toEqual([]);
 
     await app.openTab('Vehicle');
     await expect(app.getText('Recent searches')).toBeVisible();
-    await expectNoSeriousViolation(page);
+    expect(await listSeriousViolations(page)).toEqual([]);
   });
 }
