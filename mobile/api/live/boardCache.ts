@@ -1,4 +1,4 @@
-import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
+import { matchQuery, notifyManager, type Query, type QueryClient } from '@tanstack/react-query';
 import type { Agency } from '@watchlamp/contract/agency';
 import type { BoardEvent, Heartbeat } from '@watchlamp/contract/events';
 import type { Permission } from '@watchlamp/contract/users';
@@ -80,13 +80,16 @@ export function createBoardCache(queryClient: QueryClient, queries: BoardQueries
     hasGap,
     applyEvents(events) {
       for (const event of events) queries.bufferEvent(event);
-      for (const query of queryCache.findAll({ queryKey: SNAPSHOT_KEY })) {
-        const snapshot = query.state.data as BoardSnapshot | undefined;
-        // setQueryData would clear the error that the call's screen is showing.
-        if (!snapshot || isRefusal(query.state.error)) continue;
-        const nextSnapshot = events.reduce(applyBoardEvent, snapshot);
-        if (nextSnapshot !== snapshot) queryClient.setQueryData(query.queryKey, nextSnapshot);
-      }
+      // One notification for all snapshots, so that the screen renders once.
+      notifyManager.batch(() => {
+        for (const query of queryCache.findAll({ queryKey: SNAPSHOT_KEY })) {
+          const snapshot = query.state.data as BoardSnapshot | undefined;
+          // setQueryData would clear the error that the call's screen is showing.
+          if (!snapshot || isRefusal(query.state.error)) continue;
+          const nextSnapshot = events.reduce(applyBoardEvent, snapshot);
+          if (nextSnapshot !== snapshot) queryClient.setQueryData(query.queryKey, nextSnapshot);
+        }
+      });
     },
     applyPermissions(permissions) {
       // A reply in flight was authorized under the previous permissions.

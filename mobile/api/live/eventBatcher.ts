@@ -1,6 +1,6 @@
 import type { BoardEvent } from '@watchlamp/contract/events';
 
-const BATCH_INTERVAL_MS = 50;
+const BATCH_DELAY_MS = 10;
 
 export interface EventBatcher {
   addEvent(event: BoardEvent): void;
@@ -9,28 +9,24 @@ export interface EventBatcher {
 }
 
 /**
- * Applies a lone event on the next tick, and a burst once per interval. Rendering after each of a
- * thousand events would freeze the screen.
+ * Applies an event together with those that closely follow it, such as a call's and its units'.
+ * Events that arrive during a render share the next batch, so a burst cannot queue up renders.
  */
 export function createEventBatcher(applyEvents: (events: BoardEvent[]) => void): EventBatcher {
   const waitingEvents: BoardEvent[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function flushEvents(): void {
+    clearTimeout(timer);
+    timer = undefined;
     if (waitingEvents.length > 0) applyEvents(waitingEvents.splice(0));
-  }
-
-  function handleTimer(): void {
-    const hadEvents = waitingEvents.length > 0;
-    flushEvents();
-    timer = hadEvents ? setTimeout(handleTimer, BATCH_INTERVAL_MS) : undefined;
   }
 
   return {
     flushEvents,
     addEvent(event) {
       waitingEvents.push(event);
-      timer ??= setTimeout(handleTimer);
+      timer ??= setTimeout(flushEvents, BATCH_DELAY_MS);
     },
   };
 }
