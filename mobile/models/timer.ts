@@ -4,12 +4,19 @@ import { formatAge, formatMinutes } from './time';
 
 const MS_PER_MINUTE = 60_000;
 
+/** Each event and tick checks every timer on the board. A changed timer is always a new object. */
+const deadlineMsByTimer = new WeakMap<StatusTimer, number>();
+
 /** Infinity for a status that has no timer. */
 export function getTimerDeadlineMs(timer: StatusTimer): number {
   if (timer.timerMinutes === 0) return Infinity;
-  return (
-    Date.parse(timer.checkedInAt ?? timer.statusChangedAt) + timer.timerMinutes * MS_PER_MINUTE
-  );
+  let deadlineMs = deadlineMsByTimer.get(timer);
+  if (deadlineMs === undefined) {
+    const startMs = Date.parse(timer.checkedInAt ?? timer.statusChangedAt);
+    deadlineMs = startMs + timer.timerMinutes * MS_PER_MINUTE;
+    deadlineMsByTimer.set(timer, deadlineMs);
+  }
+  return deadlineMs;
 }
 
 export function isTimerExpired(timer: StatusTimer, nowMs: number): boolean {
