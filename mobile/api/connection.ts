@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { describeConnectionProblem, isLive } from '@/stores/connection';
 import { useAgency } from './agency';
@@ -14,9 +16,24 @@ export function useConnectionProblem(): string | null {
   );
 }
 
-/** Renders again only when the primitive that `select` derives from the server's time changes. */
+function skipSubscription(): () => void {
+  return () => undefined;
+}
+
+/**
+ * Renders again only when the primitive that `select` derives from the server's time changes. A
+ * screen behind another one does not render ticks, and catches up as it comes to the front.
+ */
 export function useServerTime<Value extends string | number | boolean | null>(
   select: (nowMs: number) => Value,
 ): Value {
-  return useStore(useRuntime().serverClock.tickStore, ({ nowMs }) => select(nowMs));
+  const { tickStore } = useRuntime().serverClock;
+  return useSyncExternalStore(useIsFocused() ? tickStore.subscribe : skipSubscription, () =>
+    select(tickStore.getState().nowMs),
+  );
+}
+
+/** Renders on every tick. Use it for work over the whole board, which a selector would repeat. */
+export function useTickMs(): number {
+  return useServerTime((nowMs) => nowMs);
 }

@@ -5,7 +5,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useServerTime } from '@/api/connection';
+import { useTickMs } from '@/api/connection';
 import { useFilteredUnits } from '@/api/units';
 import { countUnits, type UnitListFilter } from '@/models/unit';
 import { useTheme } from '@/styles/appearance';
@@ -71,12 +71,9 @@ export function CountTiles({
 }: CountTilesProps): ReactNode {
   const styles = useCallsStyles();
   const units = useFilteredUnits();
-  const availableCount = useServerTime((nowMs) =>
-    units ? countUnits(units, 'available', nowMs) : null,
-  );
-  const expiredCount = useServerTime((nowMs) =>
-    units ? countUnits(units, 'expired', nowMs) : null,
-  );
+  const nowMs = useTickMs();
+  const availableCount = units ? countUnits(units, 'available', nowMs) : null;
+  const expiredCount = units ? countUnits(units, 'expired', nowMs) : null;
   return (
     <OverlapCard>
       <View style={styles.tiles}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useCalls } from '@/api/calls';
-import { useServerTime } from '@/api/connection';
+import { useTickMs } from '@/api/connection';
 import { usePrefs } from '@/api/prefs';
 import { useUser } from '@/api/session';
 import { groupCalls } from '@/models/call';
@@ -20,7 +20,7 @@ export function useCallsScreen(): CallsScreenState {
   const { data: calls, error } = useCalls();
   const { unitId } = useUser();
   const [prefs] = usePrefs();
-  const nowMs = useServerTime((tickMs) => tickMs);
+  const nowMs = useTickMs();
   const [isPendingOnly, setIsPendingOnly] = useState(false);
 
   const sections = groupCalls(calls ?? [], unitId, prefs);

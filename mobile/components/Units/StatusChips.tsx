@@ -2,7 +2,7 @@ import { unitStatusSchema, type Unit } from '@watchlamp/contract/units';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useServerTime } from '@/api/connection';
+import { useTickMs } from '@/api/connection';
 import { countUnits, type UnitListFilter } from '@/models/unit';
 import { useTheme } from '@/styles/appearance';
 import { MAX_TEXT_SCALE, SIZE } from '@/styles/theme';
@@ -37,7 +37,7 @@ function StatusChip({
 }: StatusChipsProps & (typeof UNIT_LIST_FILTERS)[number]): ReactNode {
   const styles = useUnitsStyles();
   const { tones, solidTones } = useTheme();
-  const count = useServerTime((nowMs) => countUnits(units, filter, nowMs));
+  const count = countUnits(units, filter, useTickMs());
   const isSelected = filter === selectedFilter;
   const isUrgent = filter === 'expired' && count > 0;
   const tone = isSelected

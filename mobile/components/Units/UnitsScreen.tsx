@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ReactNode } from 'react';
-import { useServerTime } from '@/api/connection';
+import { useTickMs } from '@/api/connection';
 import { useUser } from '@/api/session';
 import { useFilteredUnits, useUnits } from '@/api/units';
 import { formatCount } from '@/models/plural';
@@ -25,7 +25,7 @@ export function UnitsScreen(): ReactNode {
   const units = useFilteredUnits();
   const { unitId } = useUser();
   const filterSummary = useFilterSummary();
-  const nowMs = useServerTime((tickMs) => tickMs);
+  const nowMs = useTickMs();
   const { selectedCallId, selectCall, clearSelection } = useCallSelection();
 
   const shownUnits = (units ?? []).filter((unit) => matchesUnitListFilter(unit, filter, nowMs));

@@ -36,7 +36,9 @@ export function LiveHeader({ subtitle, isSnapshot, ...headerProps }: LiveHeaderP
   const status = useStore(connectionStore, (state) => state.status);
   const problem = useConnectionProblem();
   const ProblemIcon = PROBLEM_ICONS[status];
-  useIosAnnouncement(useIsFocused() ? problem : null);
+  // A screen behind another one renders no events or ticks, and a swipe back uncovers it.
+  const isFocused = useIsFocused();
+  useIosAnnouncement(isFocused ? problem : null);
 
   return (
     <ScreenHeader {...headerProps} isStale={problem !== null}>
@@ -50,7 +52,7 @@ export function LiveHeader({ subtitle, isSnapshot, ...headerProps }: LiveHeaderP
           >
             {subtitle}
           </AppText>
-          {!isSnapshot && (
+          {isFocused && !isSnapshot && (
             <>
               <View style={styles.liveDot} />
               <AppText variant="control" color={colors.onHeader} maxScale={MAX_TEXT_SCALE.bar}>
