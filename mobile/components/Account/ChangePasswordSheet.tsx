@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { passwordChangeFormSchema, type PasswordChange } from '@watchlamp/contract/account';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -13,7 +13,7 @@ import { RequestForm } from './RequestForm';
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const request = useChangePassword();
   const form = useForm({
-    resolver: zodResolver(passwordChangeFormSchema),
+    resolver: standardSchemaResolver(passwordChangeFormSchema),
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { codeFormSchema } from '@watchlamp/contract/account';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -18,7 +18,10 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ kind, autoFocus, request, onSubmit }: CodeFormProps): ReactNode {
-  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(codeFormSchema),
+    defaultValues: { code: '' },
+  });
   return (
     <RequestForm
       form={form}

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { passwordConfirmationSchema, type PasswordConfirmation } from '@watchlamp/contract/account';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ interface PasswordPromptProps {
 
 export function PasswordPrompt({ explanation, ...formProps }: PasswordPromptProps): ReactNode {
   const form = useForm({
-    resolver: zodResolver(passwordConfirmationSchema),
+    resolver: standardSchemaResolver(passwordConfirmationSchema),
     defaultValues: { currentPassword: '' },
   });
   return (

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { SearchableType } from '@watchlamp/contract/records';
 import type { SearchQuery } from '@watchlamp/contract/search';
 import { useState } from 'react';
@@ -34,7 +34,7 @@ export function useSearchScreen(onSearch: () => void): SearchScreenState {
   const isOffline = useIsOffline();
   const form = useForm({
     defaultValues: toFormValues({ type: 'person' }),
-    resolver: zodResolver(createSearchFormSchema(useCurrentYear())),
+    resolver: standardSchemaResolver(createSearchFormSchema(useCurrentYear())),
     // A date is invalid until its last digit, so errors wait for the next submit.
     reValidateMode: 'onSubmit',
   });

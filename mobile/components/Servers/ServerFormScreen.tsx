@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function ServerFormScreen(): ReactNode {
   const editedServer = servers.find((server) => server.id === id);
   const { selectServer, isChecking, problem } = useServerSelection();
   const { control, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(createServerFormSchema(services.allowsPlainHttp)),
+    resolver: standardSchemaResolver(createServerFormSchema(services.allowsPlainHttp)),
     defaultValues: { name: editedServer?.name ?? '', address: editedServer?.baseUrl ?? '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { newPasswordFormSchema } from '@watchlamp/contract/passwords';
 import type { SignInStep, StepAnswer } from '@watchlamp/contract/signIn';
 import { useState, type ReactNode } from 'react';
@@ -52,7 +52,7 @@ function SecondFactorStep({ request, onAnswer }: StepProps): ReactNode {
 
 function PasswordChangeStep({ request, onAnswer }: StepProps): ReactNode {
   const form = useForm({
-    resolver: zodResolver(newPasswordFormSchema),
+    resolver: standardSchemaResolver(newPasswordFormSchema),
     defaultValues: { newPassword: '', confirmation: '' },
   });
   return (

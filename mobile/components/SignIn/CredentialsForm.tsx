@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { loginRequestSchema, type LoginRequest } from '@watchlamp/contract/sessions';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -37,7 +37,7 @@ export function CredentialsForm(props: CredentialsFormProps): ReactNode {
   const { error, isPending } = request;
   const styles = useSignInStyles();
   const { control, handleSubmit, setFocus, getValues } = useForm({
-    resolver: zodResolver(loginRequestSchema),
+    resolver: standardSchemaResolver(loginRequestSchema),
     defaultValues: { userId: defaultUserId, password: '' },
   });
   const submitForm = handleSubmit((credentials) => onSubmit(credentials));

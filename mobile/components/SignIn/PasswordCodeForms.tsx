@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { passwordCodeRequestSchema, passwordResetFormSchema } from '@watchlamp/contract/account';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,7 +22,7 @@ export function RequestCodeForm({
 }: PasswordCodeFormProps): ReactNode {
   const request = useRequestPasswordCode(serverUrl);
   const form = useForm({
-    resolver: zodResolver(passwordCodeRequestSchema),
+    resolver: standardSchemaResolver(passwordCodeRequestSchema),
     defaultValues: { userId: defaultUserId },
   });
   return (
@@ -54,7 +54,7 @@ export function RedeemCodeForm({
 }: PasswordCodeFormProps): ReactNode {
   const request = useResetPassword(serverUrl);
   const form = useForm({
-    resolver: zodResolver(passwordResetFormSchema),
+    resolver: standardSchemaResolver(passwordResetFormSchema),
     defaultValues: { userId: defaultUserId, code: '', newPassword: '', confirmation: '' },
   });
   return (
