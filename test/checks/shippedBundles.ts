@@ -1,7 +1,7 @@
 // Exports the iOS and Android bundles, and reads the source maps of everything that ships.
 import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
+import { dirname, join, parse, relative } from 'node:path';
 import { resolveFromRoot } from '../../dev/paths';
 import { exportPhoneBundles } from '../../dev/phoneBundles';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
@@ -36,6 +36,25 @@ function assertNoTooling(bundleName: string, sources: string[], ownDirectory: st
   );
 }
 
+async function assertOnlyThemeFonts(platform: string, sources: string[]) {
+  const themeSource = await readFile(resolveFromRoot('mobile/styles/theme.ts'), 'utf8');
+  const fontNames = sources
+    .filter((path) => /\.[ot]tf$/.test(path))
+    .map((path) => parse(path).name);
+  assert.ok(fontNames.length > 0, `${platform}: no source is a font`);
+  assert.deepEqual(
+    fontNames.filter((name) => !themeSource.includes(`'${name}'`)),
+    [],
+  );
+  console.log(`${platform}: ${fontNames.length} fonts, all named by the theme`);
+}
+
+/** A CommonJS dependency that requires zod gets a copy of its own, beside the app's ES modules. */
+function assertOneZodCopy(platform: string, sources: string[]) {
+  const copies = sources.filter((path) => path.includes('zod/v4/core/core.'));
+  assert.equal(copies.length, 1, `${platform}: the copies of zod are [${copies.join(', ')}]`);
+}
+
 assertNoTooling('Server', await listSources(resolveFromRoot('dist/server')), 'server/link/');
 assertNoTooling(
   'Back office',
@@ -48,6 +67,9 @@ await withTemporaryDirectory(async (outputDirectory) => {
 
   for (const platform of ['ios', 'android']) {
     const bundleDirectory = join(outputDirectory, '_expo/static/js', platform);
-    assertNoTooling(platform, await listSources(bundleDirectory, ROOT_DIRECTORY), 'mobile/app/');
+    const sources = await listSources(bundleDirectory, ROOT_DIRECTORY);
+    assertNoTooling(platform, sources, 'mobile/app/');
+    await assertOnlyThemeFonts(platform, sources);
+    assertOneZodCopy(platform, sources);
   }
 });
