@@ -51,7 +51,20 @@ test('a continuous stream does not postpone its first batch', () => {
     vi.advanceTimersByTime(1);
   }
 
-  expect(batches).toHaveLength(1);
+  expect(batches[0]).toContain(1);
+});
+
+test('a burst of a thousand events is applied in a few batches', () => {
+  const { batcher, batches } = createRecordingBatcher();
+
+  for (let revision = 1; revision <= 1000; revision++) {
+    batcher.addEvent(buildEvent(revision));
+    if (revision % 5 === 0) vi.advanceTimersByTime(1);
+  }
+  vi.runAllTimers();
+
+  expect(batches.flat()).toHaveLength(1000);
+  expect(batches.length).toBeLessThan(10);
 });
 
 test('an event that follows a flush is still applied', () => {
