@@ -35,6 +35,20 @@ export function sortExpiredFirst(units: Unit[], nowMs: number): Unit[] {
   return [...expiredUnits, ...units.filter((unit) => !isTimerExpired(unit, nowMs))];
 }
 
-export function countUnits(units: Unit[], filter: UnitListFilter, nowMs: number): number {
-  return units.filter((unit) => matchesUnitListFilter(unit, filter, nowMs)).length;
+/** How many of `units` each filter selects. One pass, because it runs on every event. */
+export function countUnits(units: Unit[], nowMs: number): Record<UnitListFilter, number> {
+  const counts = {
+    all: units.length,
+    expired: 0,
+    available: 0,
+    dispatched: 0,
+    enroute: 0,
+    onscene: 0,
+    outofservice: 0,
+  };
+  for (const unit of units) {
+    counts[unit.status]++;
+    if (isTimerExpired(unit, nowMs)) counts.expired++;
+  }
+  return counts;
 }

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createTimeFormatter, formatAge } from '@/models/time';
 import { formatTimer, isTimerExpired } from '@/models/timer';
-import { sortByNaturalId, sortExpiredFirst } from '@/models/unit';
+import { countUnits, sortByNaturalId, sortExpiredFirst } from '@/models/unit';
 import { buildBoardUnit } from '../support/boardEntities';
 
 const START = '2027-03-01T10:00:00.000Z';
@@ -68,4 +68,22 @@ test('units sort by longest overdue, then by id with numbers in order', () => {
     'U2',
     'U12',
   ]);
+});
+
+test('a unit with an expired timer is counted under its status too', () => {
+  const units = [
+    buildBoardUnit('U1'),
+    buildBoardUnit('U2', { ...TIMER, status: 'onscene' }),
+    buildBoardUnit('U3', { ...TIMER, status: 'onscene', timerMinutes: 15 }),
+  ];
+
+  expect(countUnits(units, getMsAfter(11))).toEqual({
+    all: 3,
+    expired: 1,
+    available: 1,
+    dispatched: 0,
+    enroute: 0,
+    onscene: 2,
+    outofservice: 0,
+  });
 });

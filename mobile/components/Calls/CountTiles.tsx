@@ -72,8 +72,7 @@ export function CountTiles({
   const styles = useCallsStyles();
   const units = useFilteredUnits();
   const nowMs = useTickMs();
-  const availableCount = units ? countUnits(units, 'available', nowMs) : null;
-  const expiredCount = units ? countUnits(units, 'expired', nowMs) : null;
+  const counts = units && countUnits(units, nowMs);
   return (
     <OverlapCard>
       <View style={styles.tiles}>
@@ -87,14 +86,14 @@ export function CountTiles({
         <Tile
           icon={CarFront}
           label="Units available"
-          count={availableCount}
+          count={counts?.available ?? null}
           onPress={() => showUnits('available')}
         />
         <Tile
           icon={AlarmClock}
           label="Expired timers"
-          count={expiredCount}
-          isUrgent={Boolean(expiredCount)}
+          count={counts?.expired ?? null}
+          isUrgent={Boolean(counts?.expired)}
           onPress={() => showUnits('expired')}
         />
       </View>

@@ -22,23 +22,17 @@ export const UNIT_LIST_FILTERS: { filter: UnitListFilter; label: string }[] = [
   })),
 ];
 
-interface StatusChipsProps {
-  units: Unit[];
-  selectedFilter: UnitListFilter;
+interface StatusChipProps {
+  filter: UnitListFilter;
+  label: string;
+  count: number;
+  isSelected: boolean;
   onSelect: (filter: UnitListFilter) => void;
 }
 
-function StatusChip({
-  units,
-  selectedFilter,
-  onSelect,
-  filter,
-  label,
-}: StatusChipsProps & (typeof UNIT_LIST_FILTERS)[number]): ReactNode {
+function StatusChip({ filter, label, count, isSelected, onSelect }: StatusChipProps): ReactNode {
   const styles = useUnitsStyles();
   const { tones, solidTones } = useTheme();
-  const count = countUnits(units, filter, useTickMs());
-  const isSelected = filter === selectedFilter;
   const isUrgent = filter === 'expired' && count > 0;
   const tone = isSelected
     ? solidTones[isUrgent ? 'red' : 'green']
@@ -60,14 +54,28 @@ function StatusChip({
   );
 }
 
-export function StatusChips(props: StatusChipsProps): ReactNode {
+interface StatusChipsProps {
+  units: Unit[];
+  selectedFilter: UnitListFilter;
+  onSelect: (filter: UnitListFilter) => void;
+}
+
+export function StatusChips({ units, selectedFilter, onSelect }: StatusChipsProps): ReactNode {
   const styles = useUnitsStyles();
+  const counts = countUnits(units, useTickMs());
   return (
     <OverlapCard>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chipScroller}>
         <View role="radiogroup" aria-label="Status" style={styles.chips}>
-          {UNIT_LIST_FILTERS.map((entry) => (
-            <StatusChip key={entry.filter} {...props} {...entry} />
+          {UNIT_LIST_FILTERS.map(({ filter, label }) => (
+            <StatusChip
+              key={filter}
+              filter={filter}
+              label={label}
+              count={counts[filter]}
+              isSelected={filter === selectedFilter}
+              onSelect={onSelect}
+            />
           ))}
         </View>
       </ScrollView>
