@@ -1,6 +1,9 @@
 import type { BoardEvent } from '@watchlamp/contract/events';
 
-const BATCH_INTERVAL_MS = 50;
+const BATCH_DELAY_MS = 5;
+/** A batch of this many events suggests that more are on their way. */
+const BURST_EVENT_COUNT = 10;
+const BURST_DELAY_MS = 50;
 
 export interface EventBatcher {
   addEvent(event: BoardEvent): void;
@@ -9,28 +12,26 @@ export interface EventBatcher {
 }
 
 /**
- * Applies a lone event on the next tick, and a burst once per interval. Rendering after each of a
- * thousand events would freeze the screen.
+ * Applies an event together with those that closely follow it, such as a call's and its units'.
+ * A burst gets larger batches, so that rendering does not hold up its last event.
  */
 export function createEventBatcher(applyEvents: (events: BoardEvent[]) => void): EventBatcher {
   const waitingEvents: BoardEvent[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isInBurst = false;
 
   function flushEvents(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    isInBurst = waitingEvents.length >= BURST_EVENT_COUNT;
     if (waitingEvents.length > 0) applyEvents(waitingEvents.splice(0));
-  }
-
-  function handleTimer(): void {
-    const hadEvents = waitingEvents.length > 0;
-    flushEvents();
-    timer = hadEvents ? setTimeout(handleTimer, BATCH_INTERVAL_MS) : undefined;
   }
 
   return {
     flushEvents,
     addEvent(event) {
       waitingEvents.push(event);
-      timer ??= setTimeout(handleTimer);
+      timer ??= setTimeout(flushEvents, isInBurst ? BURST_DELAY_MS : BATCH_DELAY_MS);
     },
   };
 }
