@@ -36,17 +36,18 @@ function assertNoTooling(bundleName: string, sources: string[], ownDirectory: st
   );
 }
 
+/** On Android, expo-router imports the Material Symbols fonts whether or not the app uses them. */
 async function assertOnlyThemeFonts(platform: string, sources: string[]) {
   const themeSource = await readFile(resolveFromRoot('mobile/styles/theme.ts'), 'utf8');
   const fontNames = sources
-    .filter((path) => /\.[ot]tf$/.test(path))
+    .filter((path) => /\.[ot]tf$/.test(path) && !path.includes('material-symbols'))
     .map((path) => parse(path).name);
   assert.ok(fontNames.length > 0, `${platform}: no source is a font`);
   assert.deepEqual(
     fontNames.filter((name) => !themeSource.includes(`'${name}'`)),
     [],
   );
-  console.log(`${platform}: ${fontNames.length} fonts, all named by the theme`);
+  console.log(`${platform}: ${fontNames.length} text fonts, all named by the theme`);
 }
 
 /** A CommonJS dependency that requires zod gets a copy of its own, beside the app's ES modules. */
