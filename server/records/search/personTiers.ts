@@ -89,17 +89,12 @@ export async function* generatePersonTiers(
   const { lastName, firstName, dob } = query;
   const terms = { last: parseName(lastName), first: parseName(firstName), dob };
   const nameTiers = listTypedNameTiers(terms);
-  // A full name rarely fills the reply, so its variants are read alongside the first tiers.
-  const earlyVariants =
-    terms.last.key && terms.first.key ? findNameVariants(database, terms) : null;
-  // The search may end before it needs them. If it does need them, it gets the rejection below.
-  earlyVariants?.catch(() => undefined);
   // Beside a name, the start of a license number would fill the results with strangers.
   yield* listLicenseTiers(query).filter((tier) => tier.match === 'exact' || nameTiers.length === 0);
   yield* nameTiers;
   if (!terms.last.key && !terms.first.key) return;
 
-  const variants = await (earlyVariants ?? findNameVariants(database, terms));
+  const variants = await findNameVariants(database, terms);
   for (const candidates of listSimilarSelections(terms, variants)) {
     yield { match: 'similar', candidates };
   }
