@@ -8,7 +8,7 @@ import { writeRestrictedData } from './lists/restrictedData';
 import { countUnitChanges, writeUnits } from './lists/units';
 import { createMissingZones } from './lists/zones';
 import { publishChanges } from './publishChanges';
-import { findCallsWithStaleWarnings, findOpenCallsInBuildings } from './staleBriefs';
+import { findOpenCallsInBuildings } from './staleBriefs';
 
 /**
  * Applies the dispatch lists of the request and publishes their effect, together with the new
