@@ -1,3 +1,4 @@
+import type { WarningKind } from '@watchlamp/contract/badges';
 import { formatRecordLabel, type SearchableType } from '@watchlamp/contract/records';
 import {
   MAX_SEARCH_RESULT_COUNT,
@@ -64,50 +65,47 @@ async function collectCandidates(
   now: Date,
 ): Promise<Candidate[]> {
   const candidates = new Map<string, Candidate>();
-  const isOverLimit = (): boolean => candidates.size > MAX_SEARCH_RESULT_COUNT;
   let tierIndex = 0;
 
-  /** Returns whether the tier may have further rows. */
-  async function readTier(tier: SearchTier, limit: number): Promise<boolean> {
-    const condition: Condition = sql`candidate.id <> all(${[...candidates.keys()]})`;
-    const rows = await listCandidateRows(database, query.type, { tier, condition, limit });
-    for (const { distance, ...record } of rows) {
-      if (distance < (candidates.get(record.id)?.distance ?? Infinity)) {
-        candidates.set(record.id, { record, distance, tierIndex, match: tier.match });
+  /** A person who matches under several names fills several rows, so one read may fall short. */
+  async function readTier(tier: SearchTier, targetCount: number): Promise<void> {
+    const limit = targetCount - candidates.size;
+    while (candidates.size < targetCount) {
+      const condition: Condition = sql`candidate.id <> all(${[...candidates.keys()]})`;
+      const rows = await listCandidateRows(database, query.type, { tier, condition, limit });
+      for (const { distance, ...record } of rows) {
+        if (distance < (candidates.get(record.id)?.distance ?? Infinity)) {
+          candidates.set(record.id, { record, distance, tierIndex, match: tier.match });
+        }
       }
+      if (rows.length < limit) return;
     }
-    return rows.length === limit;
   }
 
-  /** Finds the equally good matches with a warning that the limit cut off. */
-  async function readCutOffWarnings(tier: SearchTier, limit: number): Promise<void> {
+  /** Adds up to `slotCount` equally good matches with a warning that the limit cut off. */
+  async function readCutOffWarnings(tier: SearchTier, slotCount: number): Promise<void> {
     const distances = [...candidates.values()]
       .filter((candidate) => candidate.tierIndex === tierIndex)
       .map((candidate) => candidate.distance);
     const worstKind = selectWorstWarningKind(query.type, sql.ref('candidate.id'), now);
-    // Alerts are capped at half of the rows, so that one pass finds both and they displace no warrant.
-    const warnedCandidates = sql`
-      select id, distance from (
-        select id, distance, kind,
-          count(*) filter (where kind = 'alert') over (rows unbounded preceding) as alert_count
-        from (${restrictToWarnedRecords(tier.candidates)}) as candidate,
+    const targetCount = candidates.size + slotCount;
+    for (const kind of ['warrant', 'alert'] satisfies WarningKind[]) {
+      const warnedCandidates = sql`
+        select id, distance from (${restrictToWarnedRecords(tier.candidates)}) as candidate,
           lateral (${worstKind}) as warning
-        where distance <= ${Math.max(...distances)}
-      ) as warned
-      where kind = 'warrant' or alert_count <= ${limit}
-    `;
-    await readTier({ ...tier, candidates: warnedCandidates }, 2 * limit);
+        where distance <= ${Math.max(...distances)} and kind = ${kind}
+      `;
+      await readTier({ ...tier, candidates: warnedCandidates }, targetCount);
+    }
   }
 
   for await (const tier of getTiers(database, query)) {
     if (tier.isFallback && candidates.size > 0) break;
-    const limit = MAX_SEARCH_RESULT_COUNT + 1 - candidates.size;
-    // A person who matches under several names fills several rows, so one read may fall short.
-    let hasMoreRows = true;
-    while (hasMoreRows && !isOverLimit()) hasMoreRows = await readTier(tier, limit);
-    if (isOverLimit()) {
+    const freeSlotCount = MAX_SEARCH_RESULT_COUNT - candidates.size;
+    await readTier(tier, MAX_SEARCH_RESULT_COUNT + 1);
+    if (candidates.size > MAX_SEARCH_RESULT_COUNT) {
       // Incidents are ordered by time, so none that was cut off is an equally good match.
-      if (query.type !== 'incident') await readCutOffWarnings(tier, limit);
+      if (query.type !== 'incident') await readCutOffWarnings(tier, freeSlotCount);
       break;
     }
     tierIndex++;

@@ -95,6 +95,25 @@ test('the limit does not cut off a wanted person who matches by an alias', async
   expect(results[0]?.id).toBe('Z');
 });
 
+test('the aliases of wanted persons do not cut off other wanted persons', async ({
+  server,
+  officer,
+}) => {
+  const aliases = ['Joe', 'Jon', 'Jack', 'Jim', 'Jay'].map((firstName) => `${firstName} Smitz`);
+  const wantedIds = Array.from({ length: 60 }, (_, index) => `Z${index}`);
+  await server.link.sendChanges({
+    persons: [
+      ...buildPersons(200, 'Smith'),
+      ...wantedIds.map((id) => ({ id, lastName: 'Smitz', aliases })),
+    ],
+    warnings: wantedIds.map((id) => buildWarning(['person', id])),
+  });
+
+  const { results } = await officer.searchRecords('person', { lastName: 'Smi' });
+
+  expect(results.filter(({ badges }) => badges.length > 0)).toHaveLength(wantedIds.length);
+});
+
 test('the limit does not cut off property with an alert', async ({ server, officer }) => {
   await server.link.sendChanges({
     properties: Array.from({ length: 300 }, (_, index) => ({
