@@ -11,8 +11,8 @@ import { selectOpenCalls } from './queries';
 import { matchAny } from './rowSets';
 
 /**
- * Returns the open calls whose published warnings are outdated by a change to `affectedRecords`.
- * Requires `lockCallWarnings`.
+ * Returns the open calls whose published warnings are outdated. A call can gain a warning only
+ * through one of `affectedRecords`. Requires `lockCallWarnings`.
  */
 export async function findCallsWithStaleWarnings(
   database: Database,
@@ -21,7 +21,14 @@ export async function findCallsWithStaleWarnings(
 ): Promise<string[]> {
   const calls = await selectOpenCalls(database)
     .select(['id', 'incidentId', 'warningsHash'])
-    .where('incidentId', 'in', selectCarryingIncidentIds(affectedRecords))
+    .where('incidentId', 'is not', null)
+    .where((builder) =>
+      builder.or([
+        builder('incidentId', 'in', selectCarryingIncidentIds(affectedRecords)),
+        // A published warning may have been recalled, moved or relabeled through any record.
+        builder('warningsHash', '<>', hashJson([])),
+      ]),
+    )
     .$narrowType<{ incidentId: string }>()
     .execute();
   if (calls.length === 0) return [];

@@ -25,7 +25,10 @@ function listChangedIds(
   return [...(changes[list] ?? []), ...removals].map(({ id }) => id);
 }
 
-/** Returns the stored rows that `changes` is about to replace or remove. */
+/**
+ * Returns the stored rows that `changes` is about to replace or remove. It misses a row that a
+ * concurrent request is writing, which at worst leaves a record in the copies without a warning.
+ */
 export async function getReplacedLinks(
   transaction: Transaction,
   changes: LinkChanges,
@@ -64,16 +67,10 @@ export async function findAffectedRecords(
   );
   const linkedRecords = [changes, replacedLinks].flatMap(listLinkedRecords);
   const holderIds = linkedRecords.filter(({ type }) => type === 'person').map(({ id }) => id);
-  // A carried warning names its holder, so a change to that person affects the carriers too.
   const { rows: carriers } = await sql<RecordReference>`
     select other_type as type, other_id as id
-    from (
-      select unnest(${holderIds}::text[]) as holder_id
-      union
-      select record_id from warnings
-      where record_id = any(${listChangedIds(changes, 'persons')}) and record_type = 'person'
-    ) as holder,
-    lateral (${selectInvolvements('person', sql.ref('holder_id'))}) as involvement
+    from unnest(${holderIds}::text[]) as holder_id,
+      lateral (${selectInvolvements('person', sql.ref('holder_id'))}) as involvement
     where other_type <> 'person'
   `.execute(transaction);
   return [...writtenRecords, ...linkedRecords, ...carriers];

@@ -1,7 +1,7 @@
 import type { LinkChanges } from '@watchlamp/contract/link/changes';
 import { lockCallWarnings } from '@watchlamp/server/board/boardLock';
 import { hashJson } from '@watchlamp/server/board/deriveCall';
-import { selectOpenCalls } from '@watchlamp/server/board/queries';
+import { getCall, selectOpenCalls } from '@watchlamp/server/board/queries';
 import { WARNED_RECORDS_SQL } from '@watchlamp/server/database/migrations/008-warned-records';
 import { getIncidentWarnings } from '@watchlamp/server/records/incidentWarnings';
 import fc from 'fast-check';
@@ -10,6 +10,7 @@ import { expect } from 'vitest';
 import { buildCall } from '../../support/linkItems';
 import { buildInvolvement, buildWarning } from '../../support/recordItems';
 import { test } from '../../support/serverTest';
+import type { TestServer } from '../../support/testServer';
 import { readWarnedCopies } from '../../support/warnedCopies';
 
 // Every list shares these ids, because an id is unique only within its type.
@@ -105,25 +106,43 @@ test('open calls publish their current warnings after any sequence of changes', 
   }
 });
 
-test('records and their warning are copied when they arrive concurrently', async ({ server }) => {
-  const requests = await server.database.transaction().execute(async (transaction) => {
+/** No request commits until all of them have started, in the order of `requests`. */
+async function sendOverlapping(server: TestServer, requests: LinkChanges[]) {
+  const waitingSessions = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const replies: Promise<unknown>[] = [];
+  await server.database.transaction().execute(async (transaction) => {
     await lockCallWarnings(transaction);
-    const pendingRequests = Object.entries(WANTED_OWNER).map(([list, items]) =>
-      server.link.sendChanges({ [list]: items }),
-    );
-    // Each request has now written its rows, and none has committed.
-    const waitingLocks = sql`
-      select from pg_locks join pg_database on pg_database.oid = database
-      where datname = current_database() and locktype = 'advisory' and not granted`;
-    await expect
-      .poll(async () => (await waitingLocks.execute(transaction)).rows)
-      .toHaveLength(pendingRequests.length);
-    return pendingRequests;
+    for (const changes of requests) {
+      replies.push(server.link.sendChanges(changes));
+      await expect
+        .poll(async () => (await waitingSessions.execute(server.database)).rows)
+        .toHaveLength(replies.length);
+    }
   });
-  await Promise.all(requests);
+  await Promise.all(replies);
+}
+
+test('records and their warning are copied when they arrive concurrently', async ({ server }) => {
+  const requests = Object.entries(WANTED_OWNER).map(([list, items]) => ({ [list]: items }));
+
+  await sendOverlapping(server, requests);
 
   const { copiedRows, expectedRows } = await readWarnedCopies(server.database);
   expect(copiedRows).toEqual(expectedRows);
+});
+
+test('a warning that is moved concurrently leaves no badge on its first call', async ({
+  server,
+}) => {
+  await server.link.sendChanges({ calls: [buildCall('C1', { incidentId: 'I1' })] });
+
+  await sendOverlapping(server, [
+    { warnings: [buildWarning(['incident', 'I1'], { id: 'W1' })] },
+    { warnings: [buildWarning(['incident', 'I2'], { id: 'W1' })] },
+  ]);
+
+  expect((await getCall(server.database, 'C1')).badges).toEqual([]);
 });
 
 test('the migration copies the warned rows that are already stored', async ({ server }) => {
