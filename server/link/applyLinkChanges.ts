@@ -20,6 +20,12 @@ function getChangedLists({ system, removed = [], ...lists }: LinkChanges): strin
   return [...upsertedLists.map(([list]) => list), ...removed.map(({ list }) => list)];
 }
 
+export function hasDispatchChanges(changes: LinkChanges): boolean {
+  return (
+    Boolean(changes.system) || getChangedLists(changes).some((list) => list in dispatchItemSchemas)
+  );
+}
+
 /**
  * A removal excludes concurrent upserts of its list, which could not see its uncommitted
  * tombstone. Dispatch lists need no such lock, because the board lock serializes them.
@@ -64,9 +70,7 @@ export async function applyLinkChanges(
 ): Promise<ChangeCounts> {
   // Records go first, so that the board lock is not held while they are written.
   const { counts, staleCallIds } = await writeRecordLists(transaction, changes, now);
-  const hasDispatchChanges =
-    changes.system || getChangedLists(changes).some((list) => list in dispatchItemSchemas);
-  if (!hasDispatchChanges && staleCallIds.length === 0) return counts;
+  if (!hasDispatchChanges(changes) && staleCallIds.length === 0) return counts;
 
   const canOpenIncidentCall = changes.calls?.some((call) => call.incidentId || call.reopenedAt);
   if (canOpenIncidentCall) await lockCallWarnings(transaction);

@@ -5,13 +5,14 @@ import {
   linkChangesSchema,
   MAX_LINK_BODY_BYTES,
   MAX_LINK_ITEM_COUNT,
+  type LinkChanges,
 } from '@watchlamp/contract/link/changes';
 import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/schema';
 import { RequestError } from '../http/requestError';
 import { defineRoute, type Route } from '../http/route';
-import { applyLinkChanges } from './applyLinkChanges';
+import { applyLinkChanges, hasDispatchChanges } from './applyLinkChanges';
 import { waitForFieldActions } from './fieldActions';
 import { assertLinkKeyActive } from './keys';
 
@@ -20,10 +21,12 @@ const MAX_DISPATCH_ITEM_COUNT = 100;
 
 function runLinkTransaction<Result>(
   { database, lookupDatabase, dispatchPriority }: ServerContext,
-  itemCount: number,
+  changes: LinkChanges,
   task: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  if (itemCount > MAX_DISPATCH_ITEM_COUNT) return database.transaction().execute(task);
+  const isDispatch =
+    hasDispatchChanges(changes) && countLinkItems(changes) <= MAX_DISPATCH_ITEM_COUNT;
+  if (!isDispatch) return database.transaction().execute(task);
   return dispatchPriority.runDispatch(() => lookupDatabase.transaction().execute(task));
 }
 
@@ -52,7 +55,7 @@ export function createLinkRoutes(context: ServerContext): Route[] {
       reply: changeCountsSchema,
       fastifyOptions: { bodyLimit: MAX_LINK_BODY_BYTES, preValidation: checkItemCount },
       handle: ({ body, now, writeAudit }) =>
-        runLinkTransaction(context, countLinkItems(body), async (transaction) => {
+        runLinkTransaction(context, body, async (transaction) => {
           const counts = await applyLinkChanges(transaction, body, now);
           if (counts.added + counts.changed > 0) {
             await writeAudit(transaction, { detail: { lists: Object.keys(body), ...counts } });
