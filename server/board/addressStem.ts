@@ -10,6 +10,15 @@ interface StreetParts {
 
 const HOUSE_NUMBER_PATTERN = /^\d\S* (?:(?:BLOCK|\d\/\d) )?/;
 
+/** No street is named after one of these types. */
+const GENERIC_STREET_TYPES = ['AVE', 'BLVD', 'DR', 'RD', 'ST'];
+
+/** "W Court" is taken as West Court Street, and "N St" as the street that is named N. */
+function isDirectionalAndName(words: string[]): boolean {
+  const [first = '', second = ''] = words;
+  return words.length === 2 && DIRECTIONALS.has(first) && !GENERIC_STREET_TYPES.includes(second);
+}
+
 /** The last remaining word is the name, even if it spells a directional or a type: "100 N ST". */
 function splitStreet(street: string, hasHouseNumber: boolean): StreetParts {
   const houseNumber = (hasHouseNumber && HOUSE_NUMBER_PATTERN.exec(street)?.[0]) || '';
@@ -18,7 +27,7 @@ function splitStreet(street: string, hasHouseNumber: boolean): StreetParts {
     words.length > 1 && spellings.has(words.at(index) ?? '') ? words.splice(index, 1) : [];
 
   const trailingDirectionals = takeWord(-1, DIRECTIONALS);
-  const types = takeWord(-1, STREET_TYPES);
+  const types = isDirectionalAndName(words) ? [] : takeWord(-1, STREET_TYPES);
   const directionals = [...takeWord(0, DIRECTIONALS), ...trailingDirectionals];
   return { stem: houseNumber + words.join(' '), directionals, types };
 }

@@ -72,7 +72,7 @@ export async function getSafetyBriefs(
 
 function getHazardBadge({ match, isPossibleMatch }: Hazard): Badge {
   if (match === 'same') return { kind: 'alert' };
-  return { kind: 'alert', via: isPossibleMatch ? 'Possible match' : 'Same building' };
+  return { kind: 'alert', via: isPossibleMatch ? 'Similar address' : 'Same building' };
 }
 
 /** Returns distinct badges, warrants first. */

@@ -85,6 +85,6 @@ describe.for(listReleases())('the database of release %s', (release) => {
     await server.createClient('link').post('/link/changes', { calls: [call] });
 
     const { body } = await server.createClient('officer').get('/calls/new');
-    expect(body.call.badges).toEqual([{ kind: 'alert', via: 'Possible match' }]);
+    expect(body.call.badges).toEqual([{ kind: 'alert', via: 'Similar address' }]);
   });
 });

@@ -16,6 +16,7 @@ test.for([
   ['100 Fifth', '100 W 5th Ave'],
   ['100 St Marys', '100 N St Marys Ave'],
   ['100 Court', '100 E Court St'],
+  ['108 W Court', '108 W Court St'],
   ['100 N St', '100 N St NW'],
   ['100 Highway 9', '100 S Hwy 9'],
   ['Main & Oak', 'W Main St / N Oak Ave'],

@@ -10,7 +10,7 @@ const INVOLVEMENT = buildInvolvement(['person', 'P1'], 'Suspect', ['incident', '
 const WARRANT = buildWarning(['person', 'P1']);
 const SUSPECT = { persons: [{ id: 'P1', lastName: 'Voss' }], involvements: [INVOLVEMENT] };
 const SUSPECT_BADGE = { kind: 'warrant', via: 'Suspect' };
-const POSSIBLE_BADGE = { kind: 'alert', via: 'Possible match' };
+const POSSIBLE_BADGE = { kind: 'alert', via: 'Similar address' };
 
 test('a hazard at another spelling of the address marks the call', async ({ server, officer }) => {
   await server.link.sendChanges({ hazards: [HAZARD] });
