@@ -117,7 +117,7 @@ test('acceptance check 7: auto-scroll off', async ({ app, page, server }) => {
   await app.signIn('diaz');
   await app.openCall('c1');
   await app.openTab('Comments');
-  await expect(app.getText('Update 40')).toBeInViewport();
+  await expect(app.getText('Update 40.')).toBeInViewport();
   await page.getByRole('switch', { name: 'Auto-scroll' }).uncheck();
   const scrollTop = await getScrollTop(page.getByTestId('comment-list'));
 

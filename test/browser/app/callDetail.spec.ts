@@ -127,7 +127,7 @@ test('a row marks comments as unread until they are opened', async ({ app, serve
 
   await app.openCall('c1');
   await app.openTab('Comments');
-  await expect(app.getText('Update 2')).toBeVisible();
+  await expect(app.getText('Update 2.')).toBeVisible();
   await app.getButton('Back').click();
 
   await expect(app.getCallCard('c1')).not.toContainText('unread');
@@ -137,7 +137,7 @@ test('with auto-scroll on, a long list follows each new comment', async ({ app, 
   await server.link.sendChanges({ comments: buildDispatchComments(300) });
   await app.openCall('c1');
   await app.openTab('Comments');
-  await expect(app.getText('Update 300')).toBeInViewport({ ratio: 1 });
+  await expect(app.getText('Update 300.')).toBeInViewport({ ratio: 1 });
 
   await server.link.sendChanges({
     comments: buildDispatchComments(303)
@@ -145,7 +145,7 @@ test('with auto-scroll on, a long list follows each new comment', async ({ app, 
       .map((comment) => ({ ...comment, createdAt: new Date().toISOString() })),
   });
 
-  await expect(app.getText('Update 303')).toBeInViewport({ ratio: 1 });
+  await expect(app.getText('Update 303.')).toBeInViewport({ ratio: 1 });
   await expect(app.getButton('New comments ↓')).toBeHidden();
 });
 
@@ -173,12 +173,12 @@ test('a comment that dispatch removes leaves the open list', async ({ app, serve
   await server.link.sendChanges({ comments: buildDispatchComments(40) });
   await app.openCall('c1');
   await app.openTab('Comments');
-  await expect(app.getText('Update 40')).toBeVisible();
+  await expect(app.getText('Update 40.')).toBeVisible();
 
   await server.link.sendChanges({ removed: [{ list: 'comments', id: 'm39' }] });
 
-  await expect(app.getText('Update 40')).toBeHidden();
-  await expect(app.getText('Update 39')).toBeInViewport();
+  await expect(app.getText('Update 40.')).toBeHidden();
+  await expect(app.getText('Update 39.')).toBeInViewport();
 });
 
 test('a nature that is too long for the header is shown whole below it', async ({

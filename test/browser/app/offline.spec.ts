@@ -27,7 +27,7 @@ test('calls and opened comments stay readable after a restart offline', async ({
   await signInOnCall(app, server);
   await server.link.sendChanges({ comments: buildDispatchComments(1) });
   await app.openCall('c1');
-  await expect(app.getText('Update 1')).toBeVisible();
+  await expect(app.getText('Update 1.')).toBeVisible();
   network.setMode('closed');
   // An empty list of details encrypts to 30 bytes.
   await expect
@@ -38,7 +38,7 @@ test('calls and opened comments stay readable after a restart offline', async ({
 
   await expect(app.getText(OFFLINE_BANNER)).toBeVisible();
   await expect(app.getText('12 N Main St')).toBeVisible();
-  await expect(app.getText('Update 1')).toBeVisible();
+  await expect(app.getText('Update 1.')).toBeVisible();
 });
 
 test('a call first opened offline says that its safety brief is missing', async ({

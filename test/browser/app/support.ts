@@ -15,13 +15,16 @@ export const CALLER_LOCATION = {
   receivedAt: '2027-03-01T20:00:00Z',
 };
 
-/** Comments on call c1 that read "Update 1" to "Update <count>". */
+/**
+ * Comments on call c1 that read "Update 1." to "Update <count>.". Without the period, "Update 4"
+ * and the next row's time 00:26 would match "Update 40".
+ */
 export function buildDispatchComments(count: number) {
   return Array.from({ length: count }, (_, index) => ({
     id: `m${index}`,
     callId: 'c1',
     authorId: 'Dispatch',
-    text: `Update ${index + 1}`,
+    text: `Update ${index + 1}.`,
     createdAt: new Date(Date.now() - (count - index) * 1000).toISOString(),
   }));
 }

@@ -45,7 +45,7 @@ function listPersons(server: TestServer) {
 function runDuringImport(page: Page, server: TestServer, run: () => Promise<unknown>) {
   return server.database.transaction().execute(async (transaction) => {
     await sql`set local idle_in_transaction_session_timeout = 0`.execute(transaction);
-    await sql`lock table persons`.execute(transaction);
+    await sql`lock table persons in exclusive mode`.execute(transaction);
     await clickButton(page, 'Import');
     await expectHeading(page, 'Import in progress');
     await run();
