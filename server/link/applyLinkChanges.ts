@@ -13,6 +13,7 @@ import type { Transaction } from '../database/schema';
 import { findAffectedRecords, getReplacedLinks } from '../records/affectedRecords';
 import { applyRecordChanges } from '../records/applyRecordChanges';
 import { refreshWarnedRecords } from '../records/warnedRecords';
+import { listRemovals } from './linkTable';
 
 /** Returns the names of the lists that have an item or a removal. */
 function getChangedLists({ system, removed = [], ...lists }: LinkChanges): string[] {
@@ -35,7 +36,7 @@ async function lockRecordList(
   changes: LinkChanges,
   list: string,
 ): Promise<void> {
-  if (changes.removed?.some((removal) => removal.list === list)) {
+  if (listRemovals(changes, list).length > 0) {
     await sql`select pg_advisory_xact_lock(hashtext(${list}))`.execute(transaction);
   } else {
     await sql`select pg_advisory_xact_lock_shared(hashtext(${list}))`.execute(transaction);

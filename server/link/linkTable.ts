@@ -1,4 +1,9 @@
-import type { ChangeCounts, LinkListName, Removal } from '@watchlamp/contract/link/changes';
+import type {
+  ChangeCounts,
+  LinkChanges,
+  LinkListName,
+  Removal,
+} from '@watchlamp/contract/link/changes';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/schema';
 
@@ -16,6 +21,10 @@ export interface LinkWriteResult {
   counts: ChangeCounts;
   /** Keys of the rows that were added, changed or deleted. */
   affectedKeys: string[];
+}
+
+export function listRemovals(changes: LinkChanges, list: string): Removal[] {
+  return changes.removed?.filter((removal) => removal.list === list) ?? [];
 }
 
 function toSnakeCase(field: string): string {

@@ -2,6 +2,7 @@ import type { LinkChanges, LinkItem } from '@watchlamp/contract/link/changes';
 import type { RecordReference } from '@watchlamp/contract/records';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/schema';
+import { listRemovals } from '../link/linkTable';
 import { selectInvolvements } from './involvementQuery';
 
 const RECORD_LISTS = [
@@ -21,8 +22,7 @@ function listChangedIds(
   changes: LinkChanges,
   list: (typeof RECORD_LISTS)[number]['list'] | keyof WarningLinks,
 ): string[] {
-  const removals = changes.removed?.filter((removal) => removal.list === list) ?? [];
-  return [...(changes[list] ?? []), ...removals].map(({ id }) => id);
+  return [...(changes[list] ?? []), ...listRemovals(changes, list)].map(({ id }) => id);
 }
 
 /**
@@ -67,6 +67,8 @@ export async function findAffectedRecords(
   );
   const linkedRecords = [changes, replacedLinks].flatMap(listLinkedRecords);
   const holderIds = linkedRecords.filter(({ type }) => type === 'person').map(({ id }) => id);
+  if (holderIds.length === 0) return [...writtenRecords, ...linkedRecords];
+
   const { rows: carriers } = await sql<RecordReference>`
     select other_type as type, other_id as id
     from unnest(${holderIds}::text[]) as holder_id,

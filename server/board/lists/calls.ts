@@ -1,7 +1,8 @@
 import type { ChangeCounts, LinkItem } from '@watchlamp/contract/link/changes';
+import { listRemovals } from '../../link/linkTable';
 import { parseAddress } from '../address';
 import { insertCallFacts, type NewCallFact } from '../callFacts';
-import { listRemovals, writeLinkList, type LinkList, type LinkRequest } from './linkList';
+import { writeLinkList, type LinkList, type LinkRequest } from './linkList';
 
 const CALLS: LinkList = {
   list: 'calls',
@@ -52,7 +53,7 @@ export async function writeCalls(request: LinkRequest): Promise<CallListResult> 
       unchanged: counts.unchanged - factOnlyCount,
     },
     // A removal that deletes no row still sets the time at which the call's units were released.
-    callIds: [...callIds, ...listRemovals(request, CALLS).map(({ id }) => id)],
+    callIds: [...callIds, ...listRemovals(request.changes, CALLS.list).map(({ id }) => id)],
   };
 }
 

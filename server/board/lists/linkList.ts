@@ -1,7 +1,8 @@
-import { sumChangeCounts, type LinkChanges, type Removal } from '@watchlamp/contract/link/changes';
+import { sumChangeCounts, type LinkChanges } from '@watchlamp/contract/link/changes';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/schema';
 import {
+  listRemovals,
   removeLinkRows,
   upsertLinkRows,
   type LinkRow,
@@ -23,10 +24,6 @@ export interface LinkList extends LinkTable {
 
 export interface ChildList extends LinkList {
   parentField: 'callId' | 'buildingKey';
-}
-
-export function listRemovals({ changes }: LinkRequest, { list }: LinkList): Removal[] {
-  return changes.removed?.filter((removal) => removal.list === list) ?? [];
 }
 
 /** Upserts `rows` and applies the request's removals from the same list. */
@@ -72,7 +69,7 @@ export async function writeChildList(
   table: ChildList,
   rows: (LinkRow & { id: string })[],
 ): Promise<Pick<LinkWriteResult, 'counts'> & { parentChanges: ParentChange[] }> {
-  const ids = [...rows, ...listRemovals(request, table)].map(({ id }) => id);
+  const ids = [...rows, ...listRemovals(request.changes, table.list)].map(({ id }) => id);
   const parentsBefore = await getParents(request.transaction, table, ids);
   const { counts, affectedKeys } = await writeLinkList(request, table, rows);
   const parentsAfter = await getParents(request.transaction, table, affectedKeys);

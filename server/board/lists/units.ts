@@ -1,9 +1,10 @@
 import type { ChangeCounts, LinkItem } from '@watchlamp/contract/link/changes';
 import { sql } from 'kysely';
 import type { Transaction } from '../../database/schema';
+import { listRemovals } from '../../link/linkTable';
 import type { UnitPublication } from '../publishUnits';
 import { insertUnitFacts, type UnitFact } from '../unitFacts';
-import { listRemovals, writeLinkList, type LinkList, type LinkRequest } from './linkList';
+import { writeLinkList, type LinkList, type LinkRequest } from './linkList';
 
 const UNITS: LinkList = {
   list: 'units',
@@ -42,7 +43,7 @@ export async function writeUnits(
     kind: getReportKind(unit),
     at: unit.updatedAt ?? receivedAt,
   }));
-  const removals = listRemovals(request, UNITS).map(({ id, updatedAt }): UnitFact => ({
+  const removals = listRemovals(request.changes, UNITS.list).map(({ id, updatedAt }): UnitFact => ({
     unitId: id,
     kind: 'removed',
     at: updatedAt ?? receivedAt,
